@@ -1,0 +1,5 @@
+export interface Speech {
+  /** Interrupts the current utterance. */
+  speakText(text: string): void;
+  stopSpeaking(): void;
+}
