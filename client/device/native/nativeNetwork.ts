@@ -1,0 +1,22 @@
+import { getAdapter } from "axios";
+import { addNetworkStateListener } from "expo-network";
+
+import type { Network } from "../network";
+
+export const nativeNetwork: Network = {
+  // React Native applies an XMLHttpRequest's timeout natively, so it expires while timers are paused.
+  httpAdapter: getAdapter("xhr"),
+
+  openSocket(url, listener) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => listener.onOpen();
+    socket.onmessage = (event) => listener.onMessage(String(event.data));
+    socket.onclose = (event) => listener.onClose(event.code);
+    return socket;
+  },
+
+  onConnectivityChange(listener) {
+    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    return () => subscription.remove();
+  },
+};
