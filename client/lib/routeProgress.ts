@@ -1,0 +1,147 @@
+import type { LocationFix } from "@/device/location";
+
+import {
+  convertToRadians,
+  type Coordinate,
+  getBearing,
+  getDistanceM,
+  interpolateCoordinate,
+} from "./geo";
+import { getReliableHeading, getTurnAngle } from "./heading";
+import type { GuidedRoute } from "./route";
+import { findNearbySegments } from "./segmentGrid";
+
+export const OFF_ROUTE_DISTANCE_M = 50;
+
+/** Cost, in metres of offset, of a segment that points against the fix's heading. */
+const OPPOSITE_HEADING_COST_M = 50;
+/** An unexplained jump of d metres along the route costs JUMP_COST_M * ln(1 + d / JUMP_SCALE_M). */
+const JUMP_COST_M = 12;
+const JUMP_SCALE_M = 10;
+const WRONG_WAY_ANGLE = 120;
+
+/** A point on the route. */
+interface RoutePosition {
+  segmentIndex: number;
+  travelledM: number;
+  point: Coordinate;
+  /** Direction of the route at `point`, in degrees clockwise from north. */
+  bearing: number;
+}
+
+export interface RouteProgress extends RoutePosition {
+  /** Distance from the last fix to the route. Above OFF_ROUTE_DISTANCE_M the position is the last matched one. */
+  offsetM: number;
+  /** Index of the step whose manoeuvre comes next. */
+  nextStepIndex: number;
+  distanceToManeuverM: number;
+  remainingM: number;
+  remainingS: number;
+}
+
+function describeProgress(
+  route: GuidedRoute,
+  position: RoutePosition,
+  offsetM: number,
+): RouteProgress {
+  const stepIndex = route.stepIndexes[position.segmentIndex];
+  const { maneuver, startM, endM, durationAfterS } = route.steps[stepIndex];
+  const distanceToManeuverM = Math.max(0, endM - position.travelledM);
+  const stepFraction = endM > startM ? distanceToManeuverM / (endM - startM) : 0;
+  return {
+    ...position,
+    offsetM,
+    nextStepIndex: stepIndex + 1,
+    distanceToManeuverM,
+    remainingM: Math.max(0, route.lengthM - position.travelledM),
+    remainingS: durationAfterS + maneuver.durationS * stepFraction,
+  };
+}
+
+function projectOntoSegment(
+  route: GuidedRoute,
+  segmentIndex: number,
+  point: Coordinate,
+): RoutePosition {
+  const start = route.coordinates[segmentIndex];
+  const end = route.coordinates[segmentIndex + 1];
+  const eastScale = Math.cos(convertToRadians(start.lat));
+  const east = (end.lng - start.lng) * eastScale;
+  const north = end.lat - start.lat;
+  const dotProduct = (point.lng - start.lng) * eastScale * east + (point.lat - start.lat) * north;
+  const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (east ** 2 + north ** 2));
+  const startM = route.distancesM[segmentIndex];
+  return {
+    segmentIndex,
+    travelledM: startM + (route.distancesM[segmentIndex + 1] - startM) * fraction,
+    point: interpolateCoordinate(start, end, fraction),
+    bearing: getBearing(start, end),
+  };
+}
+
+/** Returns the angle between the fix's heading and the route, or 0 if the fix has no reliable heading. */
+function getHeadingError(fix: LocationFix, position: RoutePosition): number {
+  const heading = getReliableHeading(fix);
+  return heading === null ? 0 : Math.abs(getTurnAngle(position.bearing, heading));
+}
+
+/**
+ * Where a route crosses or doubles back on itself, several segments are equally near. The right one
+ * points along the heading, and is as far along the route from `previous` as the driver has moved.
+ */
+function getMatchCost(previous: RoutePosition, candidate: RoutePosition, fix: LocationFix): number {
+  const movedM = getDistanceM(previous.point, candidate.point);
+  const jumpM = Math.abs(Math.abs(candidate.travelledM - previous.travelledM) - movedM);
+  const headingCost = (1 - Math.cos(convertToRadians(getHeadingError(fix, candidate)))) / 2;
+  return (
+    getDistanceM(fix, candidate.point) +
+    OPPOSITE_HEADING_COST_M * headingCost +
+    JUMP_COST_M * Math.log1p(jumpM / JUMP_SCALE_M)
+  );
+}
+
+function findBestMatch(
+  route: GuidedRoute,
+  previous: RoutePosition,
+  fix: LocationFix,
+): RoutePosition | null {
+  let bestMatch: RoutePosition | null = null;
+  let bestCost = Infinity;
+  for (const segmentIndex of findNearbySegments(route.grid, fix)) {
+    const candidate = projectOntoSegment(route, segmentIndex, fix);
+    if (getDistanceM(fix, candidate.point) > OFF_ROUTE_DISTANCE_M) continue;
+    const cost = getMatchCost(previous, candidate, fix);
+    if (cost < bestCost) {
+      bestMatch = candidate;
+      bestCost = cost;
+    }
+  }
+  return bestMatch;
+}
+
+export function getInitialProgress(route: GuidedRoute): RouteProgress {
+  return describeProgress(route, projectOntoSegment(route, 0, route.coordinates[0]), 0);
+}
+
+/** Snaps `fix` to `route`. It reads only the segments near `fix`, however long the route or the gap since `previous`. */
+export function advanceProgress(
+  route: GuidedRoute,
+  previous: RouteProgress,
+  fix: LocationFix,
+): RouteProgress {
+  const match = findBestMatch(route, previous, fix);
+  const distanceFromPreviousM = getDistanceM(fix, previous.point);
+  if (match === null) return { ...previous, offsetM: distanceFromPreviousM };
+
+  const offsetM = getDistanceM(fix, match.point);
+  const backwardM = previous.travelledM - match.travelledM;
+  // A driver who has turned round is leaving the rest of the route, although the fix lies on it.
+  if (backwardM > 0 && getHeadingError(fix, match) > WRONG_WAY_ANGLE) {
+    return { ...previous, offsetM: distanceFromPreviousM };
+  }
+  // A short step backward is GPS noise. A longer one is a driver who rejoined the route earlier on.
+  if (backwardM > 0 && backwardM <= OFF_ROUTE_DISTANCE_M) {
+    return { ...previous, offsetM };
+  }
+  return describeProgress(route, match, offsetM);
+}
