@@ -1,0 +1,38 @@
+import type { components } from "./schema";
+
+type Schemas = components["schemas"];
+
+export type ErrorBody = Schemas["Error"];
+export type TokenPair = Schemas["TokenPair"];
+export type Driver = Schemas["Driver"];
+export type Zone = Schemas["Zone"];
+export type Unit = Schemas["Unit"];
+export type Offer = Schemas["Offer"];
+export type LiveOffer = Schemas["LiveOffer"];
+export type AcceptedOffer = Schemas["AcceptedOffer"];
+export type Job = Schemas["Job"];
+export type JobStatus = Schemas["JobStatus"];
+export type CancelReason = Schemas["CancelReason"];
+export type ChargeSession = Schemas["ChargeSession"];
+export type EndReason = Schemas["EndReason"];
+export type JobDetail = Schemas["JobDetail"];
+export type StatusEvent = Schemas["StatusEvent"];
+export type TelemetrySummary = Schemas["TelemetrySummary"];
+export type JobAdjustment = Schemas["JobAdjustment"];
+export type ActiveJob = Schemas["ActiveJob"];
+export type JobPage = Schemas["JobPage"];
+export type StatusChange = Schemas["StatusChange"];
+export type SessionStart = Schemas["SessionStart"];
+export type TelemetryUpload = Schemas["TelemetryUpload"];
+export type SessionEnd = Schemas["SessionEnd"];
+export type LocationReport = Schemas["LocationReport"];
+export type CustomerRequestCreate = Schemas["CustomerRequestCreate"];
+export type Metrics = Schemas["Metrics"];
+export type MetricsDay = Schemas["MetricsDay"];
+export type Route = Schemas["Route"];
+export type Maneuver = Schemas["Maneuver"];
+export type ManeuverType = Schemas["ManeuverType"];
+export type MapFeatures = Schemas["MapFeatures"];
+export type MapStreet = Schemas["MapStreet"];
+export type MapArea = Schemas["MapArea"];
+export type RealtimeMessage = Schemas["RealtimeMessage"];

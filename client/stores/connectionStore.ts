@@ -1,0 +1,13 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ConnectionStatus } from "@/api/realtimeClient";
+
+export interface ConnectionState {
+  status: ConnectionStatus;
+}
+
+export type ConnectionStore = StoreApi<ConnectionState>;
+
+export function createConnectionStore(): ConnectionStore {
+  return createStore<ConnectionState>(() => ({ status: "connecting" }));
+}

@@ -1,0 +1,25 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ApiError } from "@/api/errors";
+
+export type ShiftBlocker = "no_unit" | "location";
+
+export interface ShiftState {
+  isOnShift: boolean;
+  isChanging: boolean;
+  /** The prerequisite that the last start attempt lacked. It clears once it is met. */
+  blocker: ShiftBlocker | null;
+  /** Why the last start or end attempt failed. */
+  error: ApiError | null;
+}
+
+export type ShiftStore = StoreApi<ShiftState>;
+
+export function createShiftStore(): ShiftStore {
+  return createStore<ShiftState>(() => ({
+    isOnShift: false,
+    isChanging: false,
+    blocker: null,
+    error: null,
+  }));
+}
