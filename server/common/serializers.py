@@ -1,0 +1,45 @@
+from typing import Any
+
+from django.db.models import Model
+from rest_framework import serializers
+
+
+def convert_to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word[:1].upper() + word[1:] for word in other_words)
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+    A trailing underscore is dropped, so `from_` declares the key `from`.
+    """
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = convert_to_camel_case(name)
+            fields[json_name] = field
+            if json_name == name:
+                continue
+            field.source = field.source or name
+            if isinstance(field, serializers.SerializerMethodField):
+                field.method_name = field.method_name or f"get_{name}"
+            if validate_field := getattr(self, f"validate_{name}", None):
+                setattr(self, f"validate_{json_name}", validate_field)
+        return fields
+
+
+class CamelCaseModelSerializer[ModelT: Model](
+    CamelCaseSerializer, serializers.ModelSerializer[ModelT]
+):
+    pass
+
+
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: object
+) -> dict[str, Any]:
+    """Return the validated values of a request body or query, or raise ValidationError."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,12 @@
+import os
+
+from channels.routing import ProtocolTypeRouter
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+# ASGI runs each request in a new thread, so only a pool can reuse database connections.
+os.environ.setdefault("DATABASE_POOL_SIZE", "10")
+
+http_application = get_asgi_application()
+
+application = ProtocolTypeRouter({"http": http_application})

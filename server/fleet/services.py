@@ -1,0 +1,146 @@
+"""Writes to drivers and units. A function that takes a driver returns the updated row."""
+
+from datetime import timedelta
+from decimal import Decimal
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from accounts.models import SignIn, User
+from accounts.services import queue_invitation
+from accounts.tokens import decode_refresh_token, revoke_sign_ins
+from common.errors import BadRequestError, ConflictError
+from common.geo import Coordinate
+from fleet.errors import NotRegisteredError
+from fleet.models import Driver, DriverStatus, Unit, Zone
+
+COARSE_FIX_ACCURACY_M = 200
+COARSE_FIX_DELAY = timedelta(seconds=60)
+
+
+@transaction.atomic
+def register_driver(
+    *, email: str, display_name: str, zone: Zone, rate_per_kwh: Decimal, van_plate: str = ""
+) -> Driver:
+    """Create a driver, and a user unless `email` has one, and queue the invitation."""
+    user = User.objects.filter(email__iexact=email).first() or User.objects.create_user(email)
+    if Driver.objects.filter(user=user).exists():
+        detail = "A driver with this email address is already registered."
+        raise ConflictError("driver_exists", detail, {"email": [detail]})
+    driver = Driver.objects.create(
+        user=user,
+        display_name=display_name,
+        zone=zone,
+        rate_per_kwh=rate_per_kwh,
+        van_plate=van_plate,
+    )
+    queue_invitation(user)
+    return driver
+
+
+@transaction.atomic
+def suspend_driver(driver: Driver) -> Driver:
+    """Suspend the driver. Their sign-ins stay valid, so the app can upload unsent records."""
+    return _update_driver(_lock_driver(driver), status=DriverStatus.SUSPENDED, on_shift=False)
+
+
+@transaction.atomic
+def reinstate_driver(driver: Driver) -> Driver:
+    return _update_driver(_lock_driver(driver), status=DriverStatus.ACTIVE)
+
+
+@transaction.atomic
+def sign_out(refresh_token: str) -> None:
+    """Revoke the token's sign-in, end the shift and clear the push token. Idempotent."""
+    sign_in_id = decode_refresh_token(refresh_token).sign_in_id
+    sign_ins = SignIn.objects.filter(id=sign_in_id, revoked_at=None)
+    if driver := Driver.objects.filter(user__sign_ins__in=sign_ins).first():
+        driver = _lock_driver(driver)
+        # A suspended driver cannot continue a job, so a job does not prevent their sign-out.
+        if driver.is_active and has_active_job(driver):
+            raise ConflictError("job_in_progress", "Finish or cancel the job before signing out.")
+        _update_driver(driver, on_shift=False, push_token=None)
+    revoke_sign_ins(sign_ins)
+
+
+@transaction.atomic
+def pair_unit(driver: Driver, serial: str) -> Driver:
+    """Pair a registered unit, taking it over from a driver who is off shift and has no job."""
+    unit = Unit.objects.select_for_update(no_key=True).filter(serial=serial).first()
+    if unit is None:
+        detail = "This unit is not registered. Ask your dispatcher to add it."
+        raise BadRequestError("unit_not_registered", detail, {"unit_id": [detail]})
+
+    # Both rows are locked in id order, so two drivers who swap units cannot deadlock.
+    rows = Driver.objects.filter(Q(id=driver.id) | Q(unit=unit)).order_by("id")
+    drivers_by_id = {row.id: row for row in rows.select_for_update()}
+    driver = drivers_by_id.pop(driver.id)
+    if driver.unit_id == unit.serial:
+        return driver
+    if has_active_job(driver):
+        raise ConflictError("job_in_progress", "The unit cannot be changed during a job.")
+    for previous_driver in drivers_by_id.values():
+        if previous_driver.on_shift or has_active_job(previous_driver):
+            raise ConflictError("unit_in_use", "Another driver is using this unit.")
+        _update_driver(previous_driver, unit=None)
+    return _update_driver(driver, unit=unit)
+
+
+@transaction.atomic
+def unpair_unit(driver: Driver) -> Driver:
+    """Remove the driver's pairing and end the shift, which requires a unit."""
+    driver = _lock_driver(driver)
+    if has_active_job(driver):
+        raise ConflictError("job_in_progress", "The unit cannot be unpaired during a job.")
+    return _update_driver(driver, unit=None, on_shift=False)
+
+
+@transaction.atomic
+def set_shift(driver: Driver, *, on_shift: bool) -> Driver:
+    driver = _lock_driver(driver)
+    if on_shift and not driver.is_active:
+        raise NotRegisteredError
+    if on_shift and driver.unit_id is None:
+        raise ConflictError("unit_required", "Pair a charging unit before going on shift.")
+    return _update_driver(driver, on_shift=on_shift)
+
+
+@transaction.atomic
+def set_push_token(driver: Driver, push_token: str | None) -> Driver:
+    """Store the token. It addresses one phone, so any other driver who has it loses it."""
+    if push_token:
+        Driver.objects.filter(push_token=push_token).exclude(id=driver.id).update(push_token=None)
+    return _update_driver(driver, push_token=push_token)
+
+
+def record_location(
+    driver: Driver, location: Coordinate, *, accuracy_m: float | None, age: timedelta
+) -> None:
+    """Store a fix unless the stored one is newer, or is recent while the new one is coarse."""
+    measured_at = timezone.now() - age
+    is_coarse = accuracy_m is not None and accuracy_m > COARSE_FIX_ACCURACY_M
+    cutoff = measured_at - COARSE_FIX_DELAY if is_coarse else measured_at
+    Driver.objects.filter(id=driver.id).exclude(last_seen_at__gt=cutoff).update(
+        last_lat=location.lat, last_lng=location.lng, last_seen_at=measured_at
+    )
+
+
+def record_unit_soc(driver: Driver, soc: int) -> None:
+    if driver.unit_id is not None:
+        Unit.objects.filter(serial=driver.unit_id).exclude(last_soc=soc).update(last_soc=soc)
+
+
+def has_active_job(driver: Driver) -> bool:
+    return driver.jobs.filter(ended_at__isnull=True).exists()
+
+
+def _lock_driver(driver: Driver) -> Driver:
+    return Driver.objects.select_for_update(no_key=True).get(id=driver.id)
+
+
+def _update_driver(driver: Driver, **values: object) -> Driver:
+    for name, value in values.items():
+        setattr(driver, name, value)
+    driver.save(update_fields=list(values))
+    return driver
