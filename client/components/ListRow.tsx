@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/layout";
+import type { ColorName, Tone } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { SpringPressable } from "./SpringPressable";
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: IconName;
+  tone?: Tone;
+  tileSize?: number;
+  /** Short text at the end of the row. */
+  value?: string;
+  valueColor?: ColorName;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** The accessible name of a pressable row. The default joins `title`, `subtitle` and `value`. */
+  "aria-label"?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = "textMuted",
+  icon,
+  tone,
+  tileSize = subtitle ? 40 : 32,
+  value,
+  valueColor = "textMuted",
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  "aria-label": accessibleName = [title, subtitle, value].filter(Boolean).join(", "),
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} size={tileSize} />}
+      <View style={styles.titles}>
+        <AppText variant={subtitle ? "bodyStrong" : "body"} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText variant="callout" color={valueColor} align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <SpringPressable aria-label={accessibleName} onPress={onPress} style={styles.row}>
+      {content}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: "45%" },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  RefreshControl,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { sizes, spacing } from "@/constants/layout";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useTheme } from "@/hooks/useTheme";
+
+interface ScreenProps {
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content. */
+  footer?: ReactNode;
+  /** Drawn behind everything, also under the status bar. */
+  backdrop?: ReactNode;
+  /** Pass false if a child scrolls by itself. The content then has no padding; see `useBottomInset`. */
+  isScrollable?: boolean;
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  isScrollable = true,
+  onRefresh,
+  isRefreshing = false,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const safeAreaStyle = {
+    paddingTop: insets.top + spacing.sm,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.background }]}>
+      {backdrop}
+      {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.surfaceRaised}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.column,
+            styles.footer,
+            { paddingBottom: Math.max(bottomInset + spacing.xs, spacing.lg) },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+  header: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.gutter },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
+});
