@@ -1,0 +1,57 @@
+"""Builds Valhalla's routing tiles with the command-line tools that pyvalhalla installs."""
+
+import os
+import subprocess
+import sysconfig
+import tempfile
+from pathlib import Path
+
+import osmium
+
+from routing.engine import write_engine_config
+from routing.errors import RoadImportError
+from routing.road_data import DrivingSide
+
+
+def build_tile_archive(source_path: Path, driving_side: DrivingSide, archive_path: Path) -> None:
+    """Write the tiles as one archive, which all processes share through a memory map."""
+    with tempfile.TemporaryDirectory(dir=archive_path.parent) as directory_name:
+        build_directory = Path(directory_name)
+        # The tile builder selects its parser by the file extension.
+        input_path = build_directory / "input.osm.pbf"
+        if driving_side == DrivingSide.LEFT:
+            _copy_with_left_hand_traffic(source_path, input_path)
+        else:
+            input_path.symlink_to(source_path.resolve())
+        config_path = build_directory / "valhalla.json"
+        write_engine_config(config_path, archive_path, str(build_directory / "tiles"))
+        _run_tool("valhalla_build_tiles", "--config", config_path, input_path)
+        _run_tool("valhalla_build_extract", "--config", config_path)
+
+
+def _copy_with_left_hand_traffic(source_path: Path, output_path: Path) -> None:
+    with osmium.SimpleWriter(output_path) as writer:
+        highways = (
+            osmium.FileProcessor(osmium.io.File(str(source_path), "pbf"))
+            .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
+            .with_filter(osmium.filter.KeyFilter("highway"))
+            .handler_for_filtered(writer)
+        )
+        for way in highways:
+            writer.add_way(way.replace(tags={"driving_side": "left", **dict(way.tags)}))
+
+
+def _run_tool(name: str, *arguments: str | Path) -> None:
+    # The tools are on PATH only while the virtual environment is activated.
+    search_path = os.pathsep.join([sysconfig.get_path("scripts"), *os.get_exec_path()])
+    result = subprocess.run(
+        [name, *arguments],
+        env={**os.environ, "PATH": search_path},
+        capture_output=True,
+        text=True,
+        check=False,
+    )
+    if result.returncode != 0:
+        raise RoadImportError(
+            f"{name} exited with status {result.returncode}:\n{result.stderr.strip()}"
+        )
