@@ -1,0 +1,79 @@
+import { useMemo, useState } from "react";
+
+import type { MapViewProps } from "@/device/map";
+import { type Coordinate, getDistanceM } from "@/lib/geo";
+import { sliceLine } from "@/lib/polyline";
+
+const SECTION_LENGTH_M = 250;
+/** A vehicle further than this from the end of the route is joined to it by a dashed line. */
+const MIN_CONNECTOR_LENGTH_M = 12;
+const NO_COORDINATES: Coordinate[] = [];
+
+export interface MapLines {
+  /** The route from the driver to the end of the current section. Only this part changes with a fix. */
+  nearRoute: Coordinate[];
+  /** The rest of the route. */
+  farRoute: Coordinate[];
+  dashedLine: Coordinate[];
+  /** What the overview fits. It changes once a section, not with every fix. */
+  overview: Coordinate[];
+}
+
+/** Splits the route so that a location fix rebuilds at most SECTION_LENGTH_M of it. */
+export function useMapLines({
+  route,
+  travelledM,
+  driver,
+  destination,
+  hasStraightLine,
+}: MapViewProps): MapLines {
+  // The marker glides towards the latest fix, so the line starts at the previous one to leave no gap.
+  const [trail, setTrail] = useState({ route, fromM: travelledM, toM: travelledM });
+  if (trail.route !== route || trail.toM !== travelledM) {
+    const isContinuous =
+      trail.route === route &&
+      travelledM > trail.toM &&
+      travelledM - trail.toM < SECTION_LENGTH_M / 2;
+    setTrail({ route, fromM: isContinuous ? trail.toM : travelledM, toM: travelledM });
+  }
+  const [overviewOrigin, setOverviewOrigin] = useState<Coordinate | null>(driver);
+  if (
+    driver !== null &&
+    (overviewOrigin === null || getDistanceM(overviewOrigin, driver) > SECTION_LENGTH_M)
+  ) {
+    setOverviewOrigin(driver);
+  }
+
+  const sectionEndM = (Math.floor(travelledM / SECTION_LENGTH_M) + 1) * SECTION_LENGTH_M;
+  const nearRoute = useMemo(
+    () => (route === null ? NO_COORDINATES : sliceLine(route, trail.fromM, sectionEndM)),
+    [route, trail.fromM, sectionEndM],
+  );
+  const farRoute = useMemo(
+    () =>
+      route === null || sectionEndM >= route.lengthM
+        ? NO_COORDINATES
+        : sliceLine(route, sectionEndM, route.lengthM),
+    [route, sectionEndM],
+  );
+  const overview = useMemo(
+    () => [
+      overviewOrigin ?? destination,
+      ...(route === null ? [] : sliceLine(route, sectionEndM - SECTION_LENGTH_M, route.lengthM)),
+      destination,
+    ],
+    [overviewOrigin, route, sectionEndM, destination],
+  );
+
+  const dashStart = hasStraightLine ? driver : (route?.coordinates.at(-1) ?? null);
+  const dashedLine = useMemo(
+    () =>
+      dashStart !== null && getDistanceM(dashStart, destination) > MIN_CONNECTOR_LENGTH_M
+        ? // It starts at the destination, which keeps the dashes still while the driver moves.
+          [destination, dashStart]
+        : NO_COORDINATES,
+    [dashStart, destination],
+  );
+
+  return { nearRoute, farRoute, dashedLine, overview };
+}
