@@ -100,6 +100,90 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /customer/requests:
+    post:
+      operationId: createCustomerRequest
+      description: Request a charge. A repeat returns 200; the same `id` with another
+        body is a 409.
+      tags:
+      - customer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerRequestCreate'
+        required: true
+      security:
+      - customerApiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /customer/requests/{id}:
+    get:
+      operationId: getCustomerRequest
+      description: Return a request that this API key created.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customer
+      security:
+      - customerApiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /customer/requests/{id}/cancel:
+    post:
+      operationId: cancelCustomerRequest
+      description: Cancel a request. Once charging has started the answer is 409 `invalid_transition`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customer
+      security:
+      - customerApiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /driver/location:
     put:
       operationId: reportLocation
@@ -212,6 +296,150 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: 'Report each component. Only a database failure gives 503: jobs
+        go on without the rest.'
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /jobs:
+    get:
+      operationId: listJobs
+      description: List the driver's completed, cancelled and failed jobs, newest
+        first, 50 a page.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: The `next` value of the previous page.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        description: The earliest `endedAt`, inclusive.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        description: The latest `endedAt`, exclusive.
+      tags:
+      - jobs
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      description: Return one of the driver's jobs with its events, telemetry and
+        pay adjustments.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /jobs/{id}/status:
+    post:
+      operationId: changeJobStatus
+      description: Move a job to en_route, arriving, on_site, completed or cancelled,
+        once per `eventId`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatusChange'
+        required: true
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /jobs/active:
+    get:
+      operationId: getActiveJob
+      description: Return the job in progress with a new unit token. Both are null
+        if there is none.
+      tags:
+      - jobs
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActiveJob'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /map/features:
     get:
       operationId: getMapFeatures
@@ -257,6 +485,122 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Driver'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /metrics:
+    get:
+      operationId: getMetrics
+      description: Return the driver's totals for a calendar day, or for a week that
+        starts on Monday.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day of the period. The default is today.
+      - in: query
+        name: excludeJobIds
+        schema:
+          type: string
+        description: At most 100 comma-separated ids of jobs to leave out of the totals.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - week
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+        description: An IANA name. The default is the time zone of the driver's zone.
+      tags:
+      - metrics
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Metrics'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /offers/{offer_id}/accept:
+    post:
+      operationId: acceptOffer
+      description: 'Accept atomically. 409: job_taken, job_cancelled, offer_expired
+        or job_in_progress.'
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcceptedOffer'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /offers/{offer_id}/decline:
+    post:
+      operationId: declineOffer
+      description: Decline the offer. An offer that is already declined or expired
+        also gives 204.
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - driverAccessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /offers/live:
+    get:
+      operationId: getLiveOffer
+      description: Return the offer that the driver can accept now, if any.
+      tags:
+      - offers
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveOffer'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -308,8 +652,202 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /sessions:
+    post:
+      operationId: startSession
+      description: Store the start of a charge and move its job to `charging`, unless
+        the job has ended.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionStart'
+        required: true
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /sessions/{id}/end:
+    post:
+      operationId: endSession
+      description: Store the meter record, calculate the pay and move the job to `charged`
+        or `failed`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionEnd'
+        required: true
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /sessions/{id}/telemetry:
+    post:
+      operationId: uploadTelemetry
+      description: Store up to 1,440 one-minute summaries. A repeated `t` is ignored.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TelemetryUpload'
+        required: true
+      security:
+      - driverAccessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    AcceptedOffer:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        job:
+          $ref: '#/components/schemas/Job'
+        unitToken:
+          type: string
+      required:
+      - job
+      - unitToken
+    ActiveJob:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        job:
+          oneOf:
+          - $ref: '#/components/schemas/Job'
+          - type: 'null'
+        unitToken:
+          type:
+          - string
+          - 'null'
+      required:
+      - job
+      - unitToken
+    CancelReason:
+      enum:
+      - vehicle_not_found
+      - access_denied
+      - charge_port_locked
+      - unsafe_location
+      - unit_fault
+      - driver_unavailable
+      - customer_cancelled
+      - dispatcher_cancelled
+      type: string
+    ChargeSession:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        meterStartWh:
+          type: integer
+        meterStopWh:
+          type:
+          - integer
+          - 'null'
+        startSoc:
+          type:
+          - integer
+          - 'null'
+        endSoc:
+          type:
+          - integer
+          - 'null'
+        energyKwh:
+          type: string
+          format: decimal
+        peakKw:
+          type: string
+          format: decimal
+        endReason:
+          oneOf:
+          - $ref: '#/components/schemas/EndReason'
+          - $ref: '#/components/schemas/Null'
+        isSigned:
+          type: boolean
+      required:
+      - endReason
+      - endSoc
+      - endedAt
+      - energyKwh
+      - id
+      - isSigned
+      - meterStartWh
+      - meterStopWh
+      - peakKw
+      - startSoc
+      - startedAt
+      - unitId
+    ComponentStatus:
+      enum:
+      - ok
+      - unavailable
+      type: string
     Credentials:
       type: object
       description: |-
@@ -327,6 +865,129 @@ components:
       required:
       - email
       - password
+    CustomerRequest:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerRef:
+          type: string
+        requestedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        cancelReason:
+          oneOf:
+          - $ref: '#/components/schemas/CancelReason'
+          - $ref: '#/components/schemas/Null'
+        etaSeconds:
+          type:
+          - integer
+          - 'null'
+          description: Null unless a driver is on the way.
+        energyKwh:
+          type: string
+          format: decimal
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusEvent'
+      required:
+      - cancelReason
+      - customerRef
+      - energyKwh
+      - etaSeconds
+      - events
+      - id
+      - requestedAt
+      - status
+    CustomerRequestCreate:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The request's id and idempotency key, chosen by the caller.
+        customerRef:
+          type: string
+          title: Customer reference
+          maxLength: 128
+        vehicleMake:
+          type: string
+          maxLength: 60
+        vehicleModel:
+          type: string
+          maxLength: 60
+        vehicleColor:
+          type: string
+          title: Vehicle colour
+          maxLength: 40
+        plateSuffix:
+          type: string
+          description: The plate's last 3 characters.
+          maxLength: 3
+        vehicleCapacityKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          title: Battery capacity (kWh)
+        vehicleSoc:
+          type:
+          - integer
+          - 'null'
+          maximum: 100
+          minimum: 0
+          title: Battery level (%)
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        parkingNote:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        targetKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          title: Target (kWh)
+        targetSoc:
+          type:
+          - integer
+          - 'null'
+          maximum: 100
+          minimum: 1
+          title: Target (%)
+      required:
+      - customerRef
+      - id
+      - lat
+      - lng
+      - plateSuffix
+      - vehicleColor
+      - vehicleMake
+      - vehicleModel
     Driver:
       type: object
       description: |-
@@ -382,6 +1043,358 @@ components:
       - left
       - right
       type: string
+    EndReason:
+      enum:
+      - target
+      - full
+      - manual
+      - fault
+      - link_lost
+      type: string
+    Health:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        isHealthy:
+          type: boolean
+          description: True when every component is `ok`.
+        database:
+          $ref: '#/components/schemas/ComponentStatus'
+        dispatchWorker:
+          $ref: '#/components/schemas/ComponentStatus'
+        roadData:
+          $ref: '#/components/schemas/ComponentStatus'
+      required:
+      - database
+      - dispatchWorker
+      - isHealthy
+      - roadData
+    Job:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        vehicleMake:
+          type: string
+        vehicleModel:
+          type: string
+        vehicleColor:
+          type: string
+        plateSuffix:
+          type: string
+        vehicleCapacityKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+        vehicleSoc:
+          type:
+          - integer
+          - 'null'
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        parkingNote:
+          type: string
+          description: Empty if there is none.
+        targetKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+        targetSoc:
+          type:
+          - integer
+          - 'null'
+        ratePerKwh:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        offeredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        acceptedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        arrivedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set in every final status; decides the job's day.
+        cancelReason:
+          oneOf:
+          - $ref: '#/components/schemas/CancelReason'
+          - $ref: '#/components/schemas/Null'
+        energyKwh:
+          type: string
+          format: decimal
+        earnings:
+          type: string
+          format: decimal
+        isFlagged:
+          type: boolean
+        session:
+          oneOf:
+          - $ref: '#/components/schemas/ChargeSession'
+          - type: 'null'
+      required:
+      - acceptedAt
+      - arrivedAt
+      - cancelReason
+      - completedAt
+      - currency
+      - earnings
+      - endedAt
+      - energyKwh
+      - id
+      - isFlagged
+      - lat
+      - lng
+      - offeredAt
+      - parkingNote
+      - plateSuffix
+      - ratePerKwh
+      - session
+      - status
+      - targetKwh
+      - targetSoc
+      - vehicleCapacityKwh
+      - vehicleColor
+      - vehicleMake
+      - vehicleModel
+      - vehicleSoc
+    JobAdjustment:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        at:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        previousEarnings:
+          type: string
+          format: decimal
+        earnings:
+          type: string
+          format: decimal
+      required:
+      - at
+      - earnings
+      - previousEarnings
+      - reason
+    JobDetail:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        vehicleMake:
+          type: string
+        vehicleModel:
+          type: string
+        vehicleColor:
+          type: string
+        plateSuffix:
+          type: string
+        vehicleCapacityKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+        vehicleSoc:
+          type:
+          - integer
+          - 'null'
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        parkingNote:
+          type: string
+          description: Empty if there is none.
+        targetKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+        targetSoc:
+          type:
+          - integer
+          - 'null'
+        ratePerKwh:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        offeredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        acceptedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        arrivedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set in every final status; decides the job's day.
+        cancelReason:
+          oneOf:
+          - $ref: '#/components/schemas/CancelReason'
+          - $ref: '#/components/schemas/Null'
+        energyKwh:
+          type: string
+          format: decimal
+        earnings:
+          type: string
+          format: decimal
+        isFlagged:
+          type: boolean
+        session:
+          oneOf:
+          - $ref: '#/components/schemas/ChargeSession'
+          - type: 'null'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusEvent'
+        telemetry:
+          type: array
+          items:
+            $ref: '#/components/schemas/TelemetrySummary'
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobAdjustment'
+      required:
+      - acceptedAt
+      - adjustments
+      - arrivedAt
+      - cancelReason
+      - completedAt
+      - currency
+      - earnings
+      - endedAt
+      - energyKwh
+      - events
+      - id
+      - isFlagged
+      - lat
+      - lng
+      - offeredAt
+      - parkingNote
+      - plateSuffix
+      - ratePerKwh
+      - session
+      - status
+      - targetKwh
+      - targetSoc
+      - telemetry
+      - vehicleCapacityKwh
+      - vehicleColor
+      - vehicleMake
+      - vehicleModel
+      - vehicleSoc
+    JobPage:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Job'
+        next:
+          type:
+          - string
+          - 'null'
+      required:
+      - next
+      - results
+    JobStatus:
+      enum:
+      - requested
+      - offered
+      - accepted
+      - en_route
+      - arriving
+      - on_site
+      - charging
+      - charged
+      - completed
+      - cancelled
+      - failed
+      type: string
+    LiveOffer:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        offer:
+          oneOf:
+          - $ref: '#/components/schemas/Offer'
+          - type: 'null'
+      required:
+      - offer
     LocationReport:
       type: object
       description: |-
@@ -545,6 +1558,174 @@ components:
       - major
       - minor
       type: string
+    Metrics:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        period:
+          $ref: '#/components/schemas/MetricsPeriod'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        currency:
+          type: string
+        jobCount:
+          type: integer
+          description: Completed jobs only.
+        energyKwh:
+          type: string
+          format: decimal
+        earnings:
+          type: string
+          format: decimal
+        averageResponseSeconds:
+          type:
+          - number
+          - 'null'
+          format: double
+        acceptanceRate:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: From 0 to 1.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/MetricsDay'
+      required:
+      - acceptanceRate
+      - averageResponseSeconds
+      - currency
+      - days
+      - earnings
+      - endDate
+      - energyKwh
+      - jobCount
+      - period
+      - startDate
+    MetricsDay:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        date:
+          type: string
+          format: date
+        jobCount:
+          type: integer
+        energyKwh:
+          type: string
+          format: decimal
+        earnings:
+          type: string
+          format: decimal
+      required:
+      - date
+      - earnings
+      - energyKwh
+      - jobCount
+    MetricsPeriod:
+      enum:
+      - day
+      - week
+      type: string
+    'Null':
+      type: 'null'
+    Offer:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        expiresInMs:
+          type: integer
+          description: Relative, so that the phone's clock does not matter.
+        vehicleMake:
+          type: string
+        vehicleModel:
+          type: string
+        vehicleColor:
+          type: string
+        plateSuffix:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        targetKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+        targetSoc:
+          type:
+          - integer
+          - 'null'
+        distanceM:
+          type: integer
+          description: Straight line.
+        driveSeconds:
+          type: integer
+        estimatedKwh:
+          type: string
+          format: decimal
+          description: What the vehicle needs.
+        estimatedPayout:
+          type: string
+          format: decimal
+          description: For deliverableKwh if it is set, else for estimatedKwh.
+        isPayoutApproximate:
+          type: boolean
+        deliverableKwh:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          description: Set only if the unit holds less than estimatedKwh.
+        ratePerKwh:
+          type: string
+          format: decimal
+        currency:
+          type: string
+      required:
+      - currency
+      - deliverableKwh
+      - distanceM
+      - driveSeconds
+      - estimatedKwh
+      - estimatedPayout
+      - expiresInMs
+      - id
+      - isPayoutApproximate
+      - jobId
+      - lat
+      - lng
+      - plateSuffix
+      - ratePerKwh
+      - targetKwh
+      - targetSoc
+      - vehicleColor
+      - vehicleMake
+      - vehicleModel
     PasswordReset:
       type: object
       description: |-
@@ -639,6 +1820,89 @@ components:
       - durationS
       - maneuvers
       - polyline
+    SessionEnd:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        endedAt:
+          type: string
+          format: date-time
+        ageMs:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Time that the write spent in the outbox.
+        endReason:
+          $ref: '#/components/schemas/EndReason'
+        meterStopWh:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        peakKw:
+          type: string
+          format: decimal
+        endSoc:
+          type:
+          - integer
+          - 'null'
+          description: A value outside 0 to 100 means unknown.
+        meterSignature:
+          type:
+          - string
+          - 'null'
+          maxLength: 256
+      required:
+      - endReason
+      - endedAt
+      - meterStopWh
+      - peakKw
+    SessionStart:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        jobId:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          maxLength: 64
+        startedAt:
+          type: string
+          format: date-time
+        ageMs:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Time that the write spent in the outbox.
+        meterStartWh:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        startSoc:
+          type:
+          - integer
+          - 'null'
+          description: A value outside 0 to 100 means unknown.
+      required:
+      - id
+      - jobId
+      - meterStartWh
+      - startedAt
+      - unitId
     ShiftChange:
       type: object
       description: |-
@@ -650,6 +1914,151 @@ components:
           type: boolean
       required:
       - onShift
+    StatusChange:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        eventId:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        at:
+          type: string
+          format: date-time
+        ageMs:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Time that the write spent in the outbox.
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        cancelReason:
+          oneOf:
+          - $ref: '#/components/schemas/CancelReason'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - at
+      - eventId
+      - status
+    StatusEvent:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        at:
+          type: string
+          format: date-time
+          description: By the sender's clock.
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+      required:
+      - at
+      - id
+      - lat
+      - lng
+      - receivedAt
+      - status
+    TelemetryReport:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        t:
+          type: string
+          format: date-time
+          description: The idempotency key within the session.
+        kw:
+          type: string
+          format: decimal
+        kwh:
+          type: string
+          format: decimal
+          description: Cumulative from the start of the session.
+        soc:
+          type:
+          - integer
+          - 'null'
+          description: A value outside 0 to 100 means unknown.
+      required:
+      - kw
+      - kwh
+      - t
+    TelemetrySummary:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        t:
+          type: string
+          format: date-time
+        kw:
+          type: string
+          format: decimal
+        kwh:
+          type: string
+          format: decimal
+        soc:
+          type:
+          - integer
+          - 'null'
+      required:
+      - kw
+      - kwh
+      - soc
+      - t
+    TelemetryUpload:
+      type: object
+      description: |-
+        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
+
+        A trailing underscore is dropped, so `from_` declares the key `from`.
+      properties:
+        summaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/TelemetryReport'
+      required:
+      - summaries
     TokenPair:
       type: object
       description: |-
@@ -726,6 +2135,103 @@ components:
       - name
       - polygon
       - timeZone
+    OfferCloseReason:
+      type: string
+      enum:
+      - expired
+      - taken
+      - cancelled
+      - declined
+      - accepted
+    RealtimeAuthentication:
+      type: object
+      description: The client's first message on the /realtime WebSocket.
+      properties:
+        type:
+          type: string
+          const: authenticate
+        accessToken:
+          type: string
+      required:
+      - accessToken
+      - type
+    RealtimeMessage:
+      description: A message from the server on the /realtime WebSocket.
+      oneOf:
+      - type: object
+        description: Every later change will be sent. Fetch the current state.
+        properties:
+          type:
+            type: string
+            const: ready
+        required:
+        - type
+      - type: object
+        description: Sent every 10 seconds.
+        properties:
+          type:
+            type: string
+            const: heartbeat
+        required:
+        - type
+      - type: object
+        description: Changes may have been missed. Fetch the current state.
+        properties:
+          type:
+            type: string
+            const: resync
+        required:
+        - type
+      - type: object
+        description: The response of GET /me has changed.
+        properties:
+          type:
+            type: string
+            const: driver_changed
+        required:
+        - type
+      - type: object
+        description: The driver has a live offer.
+        properties:
+          type:
+            type: string
+            const: offer_created
+          offer:
+            $ref: '#/components/schemas/Offer'
+        required:
+        - type
+        - offer
+      - type: object
+        description: The offer is no longer pending.
+        properties:
+          type:
+            type: string
+            const: offer_closed
+          offerId:
+            type: string
+            format: uuid
+          reason:
+            $ref: '#/components/schemas/OfferCloseReason'
+        required:
+        - type
+        - offerId
+        - reason
+      - type: object
+        description: The status of one of the driver's jobs changed, or the pay of
+          a finished one.
+        properties:
+          type:
+            type: string
+            const: job_changed
+          jobId:
+            type: string
+            format: uuid
+          status:
+            $ref: '#/components/schemas/JobStatus'
+        required:
+        - type
+        - jobId
+        - status
     Error:
       type: object
       properties:
@@ -745,6 +2251,11 @@ components:
       - code
       - detail
   securitySchemes:
+    customerApiKey:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: '`Api-Key KEY`'
     driverAccessToken:
       type: http
       scheme: bearer

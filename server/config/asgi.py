@@ -9,4 +9,7 @@ os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
 http_application = get_asgi_application()
 
-application = ProtocolTypeRouter({"http": http_application})
+# This module imports models, which get_asgi_application has to load first.
+from realtime.routing import websocket_application  # noqa: E402
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

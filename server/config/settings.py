@@ -116,6 +116,7 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
+LOGIN_REDIRECT_URL = "admin:index"
 PASSWORD_MIN_LENGTH = 10
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
@@ -161,12 +162,18 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "CancelReason": "jobs.statuses.CancelReason",
+        "ComponentStatus": "config.health.ComponentStatus",
         "DriverStatus": "fleet.models.DriverStatus",
+        "EndReason": "charging.models.EndReason",
+        "JobStatus": "jobs.statuses.JobStatus",
+        "MetricsPeriod": "reports.metrics.MetricsPeriod",
         "ManeuverType": "routing.maneuvers.ManeuverType",
         "MapStreetKind": "routing.serializers.STREET_KINDS",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
+        "realtime.schema.add_realtime_messages",
         "common.schema.require_response_fields",
         "common.schema.add_error_responses",
     ],
@@ -232,6 +239,7 @@ CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 CELERY_BEAT_SCHEDULE = {
+    "sweep-push-messages": {"task": "notifications.tasks.sweep_push_messages", "schedule": 2},
     "send-pending-mail": {"task": "accounts.tasks.send_pending_mail", "schedule": 60},
     "delete-expired-records": {"task": "accounts.tasks.delete_expired_records", "schedule": 3600},
 }

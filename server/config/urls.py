@@ -1,11 +1,23 @@
 from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
+
+from accounts.forms import RateLimitedAdminAuthenticationForm
+from config.health import HealthView
+
+admin.site.login_form = RateLimitedAdminAuthenticationForm
 
 urlpatterns = [
     path("", include("fleet.urls")),
+    path("", include("jobs.urls")),
+    path("", include("charging.urls")),
+    path("", include("reports.urls")),
     path("", include("routing.urls")),
+    path("", include("dispatch.urls")),
     path("", include("accounts.urls")),
+    path("health", HealthView.as_view()),
     path("admin/", admin.site.urls),
+    path("", RedirectView.as_view(pattern_name="admin:index")),
 ]
 
 handler400 = "common.error_handlers.handle_bad_request"

@@ -1,0 +1,58 @@
+"""A dispatch pass. It reads all of its state from the database and can be repeated at any time."""
+
+from datetime import datetime, timedelta
+
+from django.db.models import Min, Q, QuerySet
+from django.utils import timezone
+
+from dispatch.closing import close_stale_offers, filter_pending_offers
+from dispatch.heartbeat import record_heartbeat
+from dispatch.isolation import isolate_failure
+from dispatch.offering import dispatch_zone
+from fleet.models import Zone
+from fleet.zones import find_zone
+from jobs.models import WAITING_STATUSES, Job
+from jobs.services import write_missing_events
+
+MAX_NEW_JOB_AGE = timedelta(seconds=10)
+
+
+def run_dispatch_pass() -> None:
+    """Do everything that a change to a job, an offer or a driver, or a deadline, calls for."""
+    with isolate_failure("closing stale offers"):
+        close_stale_offers()
+
+    waiting_jobs = Job.objects.filter(status__in=WAITING_STATUSES)
+    # An older job without a zone is outside every zone, and is left to the sweep.
+    _assign_zones(waiting_jobs.filter(requested_at__gt=timezone.now() - MAX_NEW_JOB_AGE))
+    with isolate_failure("writing missing status events"):
+        write_missing_events()
+
+    zone_ids = set(waiting_jobs.values_list("zone_id", flat=True).distinct())
+    for zone in Zone.objects.filter(id__in=zone_ids):
+        with isolate_failure(f"dispatching zone {zone.id}"):
+            dispatch_zone(zone)
+
+
+def run_sweep() -> None:
+    """A pass that also retries the jobs outside every zone, and records the worker's heartbeat."""
+    _assign_zones(Job.objects.filter(status__in=WAITING_STATUSES))
+    run_dispatch_pass()
+    record_heartbeat()
+
+
+def find_next_deadline(after: datetime) -> datetime | None:
+    """Return the first time past `after` at which an offer expires or stops being exclusive."""
+    deadlines = filter_pending_offers().aggregate(
+        expiry=Min("expires_at", filter=Q(expires_at__gt=after)),
+        widening=Min("exclusive_until", filter=Q(exclusive_until__gt=after)),
+    )
+    return min((deadline for deadline in deadlines.values() if deadline), default=None)
+
+
+def _assign_zones(jobs: QuerySet[Job]) -> None:
+    for job in jobs.filter(zone=None):
+        with isolate_failure(f"assigning a zone to job {job.id}"):
+            zone = find_zone(job.location)
+            if zone is not None:
+                Job.objects.filter(id=job.id, zone=None).update(zone=zone)

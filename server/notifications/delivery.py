@@ -1,0 +1,96 @@
+import logging
+import time
+from datetime import datetime, timedelta
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from notifications.gateways import PushDeliveryError, PushRejectedError, create_push_gateway
+from notifications.models import DeliveryAttempt, PushMessage, PushStatus
+
+logger = logging.getLogger(__name__)
+
+MAX_RETRY_DELAY_SECONDS = 300
+MAX_ATTEMPT_COUNT = 300  # About 24 hours at MAX_RETRY_DELAY_SECONDS.
+SWEEP_BATCH_SIZE = 500
+
+
+def deliver_due_messages(stream: str) -> None:
+    """Deliver the pending messages of `stream` in order, until one has to wait for a retry."""
+    while _finish_first_message(stream):
+        pass
+
+
+def find_due_streams() -> list[str]:
+    """Return the streams whose first pending message is due, the longest overdue first."""
+    pending = PushMessage.objects.filter(status=PushStatus.PENDING)
+    predecessors = pending.filter(stream=OuterRef("stream"), id__lt=OuterRef("id"))
+    due = pending.filter(~Exists(predecessors), next_attempt_at__lte=timezone.now())
+    return list(due.order_by("next_attempt_at").values_list("stream", flat=True)[:SWEEP_BATCH_SIZE])
+
+
+@transaction.atomic
+def _finish_first_message(stream: str) -> bool:
+    """Process the first pending message of `stream`; return whether it left the pending status.
+
+    The row lock is held during the send. It excludes other workers from the stream, and
+    PostgreSQL releases it when a worker dies, so no lease has to time out.
+    """
+    pending = PushMessage.objects.filter(stream=stream, status=PushStatus.PENDING)
+    message = (
+        pending.select_for_update(skip_locked=True)
+        .filter(id__in=pending.order_by("id").values("id")[:1], next_attempt_at__lte=timezone.now())
+        .first()
+    )
+    if message is None:
+        return False
+
+    if message.expires_at is not None and message.expires_at <= timezone.now():
+        message.status = PushStatus.EXPIRED
+    else:
+        _attempt_delivery(message)
+    message.save(update_fields=["status", "attempt_count", "next_attempt_at", "delivered_at"])
+    return message.status != PushStatus.PENDING
+
+
+def _attempt_delivery(message: PushMessage) -> None:
+    started_at = timezone.now()
+    start_time = time.monotonic()
+    error = _send_message(message)
+    DeliveryAttempt.objects.create(
+        message=message,
+        started_at=started_at,
+        duration_ms=round((time.monotonic() - start_time) * 1000),
+        error="" if error is None else str(error) or type(error).__name__,
+    )
+
+    message.attempt_count += 1
+    if error is None:
+        message.status = PushStatus.DELIVERED
+        message.delivered_at = timezone.now()
+    elif isinstance(error, PushRejectedError) or message.attempt_count >= MAX_ATTEMPT_COUNT:
+        logger.error("Push message %s failed permanently: %s", message.message_id, error)
+        message.status = PushStatus.FAILED
+    else:
+        logger.warning("Push message %s will be retried: %s", message.message_id, error)
+        message.next_attempt_at = _calculate_next_attempt_time(message)
+
+
+def _send_message(message: PushMessage) -> PushDeliveryError | None:
+    try:
+        create_push_gateway().send_push(message)
+    except PushDeliveryError as error:
+        return error
+    except Exception as error:
+        # A defective gateway gets the same backoff as a receiver that is down.
+        logger.exception("PUSH_GATEWAY raised for push message %s", message.message_id)
+        return PushDeliveryError(f"The gateway raised {type(error).__name__}.")
+    return None
+
+
+def _calculate_next_attempt_time(message: PushMessage) -> datetime:
+    delay_seconds = min(2**message.attempt_count, MAX_RETRY_DELAY_SECONDS)
+    retry_at = timezone.now() + timedelta(seconds=delay_seconds)
+    # A message that expires sooner must not block its stream until `retry_at`.
+    return min(retry_at, message.expires_at or retry_at)

@@ -1,0 +1,63 @@
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+
+from django.db import transaction
+from django.utils import timezone
+
+from common.errors import ConflictError
+from common.tasks import enqueue_on_commit
+from notifications.models import PushMessage, PushStatus
+from notifications.tasks import deliver_stream
+
+
+def queue_push(
+    *,
+    stream: str,
+    recipient_type: str,
+    recipient: str,
+    event_type: str,
+    title: str,
+    body: str,
+    data: Mapping[str, object],
+    expires_at: datetime | None = None,
+) -> PushMessage:
+    """Store a push in the caller's transaction, for delivery after the commit.
+
+    Messages of one `stream` are delivered in insertion order, so concurrent writers of a stream
+    must hold a common lock. A message that is undelivered at `expires_at` is dropped.
+    """
+    message = PushMessage(
+        stream=stream,
+        recipient_type=recipient_type,
+        recipient=recipient,
+        event_type=event_type,
+        title=title,
+        body=body,
+        data=dict(data),
+        expires_at=expires_at,
+    )
+    queue_pushes([message])
+    return message
+
+
+def queue_pushes(messages: Sequence[PushMessage]) -> None:
+    """The bulk form of `queue_push`: one INSERT for all the unsaved `messages`."""
+    PushMessage.objects.bulk_create(messages)
+    for stream in {str(message.stream) for message in messages}:
+        enqueue_on_commit(deliver_stream, stream)
+
+
+@transaction.atomic
+def retry_push(message: PushMessage) -> None:
+    """Make a pending or failed `message` due now, with the pending messages that precede it."""
+    updated_count = PushMessage.objects.filter(
+        id=message.id, status__in=[PushStatus.PENDING, PushStatus.FAILED]
+    ).update(status=PushStatus.PENDING)
+    if updated_count == 0:
+        raise ConflictError(
+            "invalid_transition", "This notification was already delivered or has expired."
+        )
+    PushMessage.objects.filter(stream=message.stream, status=PushStatus.PENDING).update(
+        next_attempt_at=timezone.now()
+    )
+    enqueue_on_commit(deliver_stream, message.stream)
