@@ -8,6 +8,8 @@ from django.utils import timezone
 
 from common.models import UuidModel
 
+MAX_PASSWORD_LENGTH = 256
+
 
 class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":

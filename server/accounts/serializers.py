@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
+from accounts.models import MAX_PASSWORD_LENGTH
 from common.serializers import CamelCaseSerializer
 
 MAX_EMAIL_LENGTH = 254
-MAX_PASSWORD_LENGTH = 256
 
 
 class CredentialsSerializer(CamelCaseSerializer):

@@ -10,7 +10,7 @@ data_directory = tempfile.TemporaryDirectory(prefix="kilovan-test-")
 
 for name, value in generate_keys().items():
     os.environ.setdefault(name, value)
-os.environ.setdefault("DATABASE_URL", "postgresql://127.0.0.1/kilovan")
+os.environ.setdefault("DATABASE_URL", "postgresql:///kilovan")
 os.environ.update(
     CELERY_BROKER_URL="memory://",
     DATA_DIRECTORY=data_directory.name,
