@@ -241,6 +241,7 @@ CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 CELERY_BEAT_SCHEDULE = {
     "sweep-push-messages": {"task": "notifications.tasks.sweep_push_messages", "schedule": 2},
     "send-pending-mail": {"task": "accounts.tasks.send_pending_mail", "schedule": 60},
+    "write-pending-statements": {"task": "reports.tasks.write_pending_statements", "schedule": 60},
     "delete-expired-records": {"task": "accounts.tasks.delete_expired_records", "schedule": 3600},
 }
 
