@@ -2,6 +2,7 @@
 
 import os
 import subprocess
+import sys
 import sysconfig
 import tempfile
 from pathlib import Path
@@ -42,10 +43,11 @@ def _copy_with_left_hand_traffic(source_path: Path, output_path: Path) -> None:
 
 
 def _run_tool(name: str, *arguments: str | Path) -> None:
-    # The tools are on PATH only while the virtual environment is activated.
-    search_path = os.pathsep.join([sysconfig.get_path("scripts"), *os.get_exec_path()])
+    scripts_directory = sysconfig.get_path("scripts")
+    # pyvalhalla's scripts require themselves on PATH, and the virtualenv may not be activated.
+    search_path = os.pathsep.join([scripts_directory, *os.get_exec_path()])
     result = subprocess.run(
-        [name, *arguments],
+        [sys.executable, Path(scripts_directory) / name, *arguments],
         env={**os.environ, "PATH": search_path},
         capture_output=True,
         text=True,

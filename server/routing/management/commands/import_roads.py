@@ -10,6 +10,7 @@ from routing.road_data import DrivingSide
 
 class Command(BaseCommand):
     help = "Replace the road data with an OpenStreetMap extract. The server may keep running."
+    requires_system_checks = ()
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("source_path", type=Path, metavar="FILE.osm.pbf")

@@ -1,0 +1,1 @@
+"""Generates Alderford, the fictional town that development and tests route on."""
