@@ -8,6 +8,7 @@ import {
   interpolateCoordinate,
 } from "./geo";
 import { getReliableHeading, getTurnAngle } from "./heading";
+import { findSegmentIndex, getPointAtDistance } from "./polyline";
 import type { GuidedRoute } from "./route";
 import { findNearbySegments } from "./segmentGrid";
 
@@ -119,8 +120,14 @@ function findBestMatch(
   return bestMatch;
 }
 
-export function getInitialProgress(route: GuidedRoute): RouteProgress {
-  return describeProgress(route, projectOntoSegment(route, 0, route.coordinates[0]), 0);
+/** Returns the progress of a driver who is `travelledM` along `route`. */
+export function getProgressAt(route: GuidedRoute, travelledM: number): RouteProgress {
+  const point = getPointAtDistance(route, travelledM);
+  return describeProgress(
+    route,
+    projectOntoSegment(route, findSegmentIndex(route, travelledM), point),
+    0,
+  );
 }
 
 /** Snaps `fix` to `route`. It reads only the segments near `fix`, however long the route or the gap since `previous`. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { DriverPosition } from "@/device/map";
+import type { ArrivalEstimate } from "@/lib/arrivalEstimate";
 import type { GuidedRoute } from "@/lib/route";
 import type { RouteProgress } from "@/lib/routeProgress";
 
@@ -11,13 +12,6 @@ import type { RouteProgress } from "@/lib/routeProgress";
  */
 export type GuidanceStatus =
   "idle" | "loading" | "straightLine" | "guiding" | "rerouting" | "offRoute";
-
-export interface ArrivalEstimate {
-  remainingM: number;
-  remainingS: number;
-  /** Epoch milliseconds on the phone's clock. */
-  arrivalAt: number;
-}
 
 export interface GuidanceState {
   status: GuidanceStatus;
@@ -30,8 +24,8 @@ export interface GuidanceState {
   estimate: ArrivalEstimate | null;
   /** The last fix is inaccurate or old. */
   hasWeakGps: boolean;
-  /** The route to the offered job. It is null while it loads; its `route` is null if the request failed. */
-  offerPreview: { jobId: string; route: GuidedRoute | null } | null;
+  /** The route of the latest offer, once it has loaded. */
+  offerPreview: { jobId: string; route: GuidedRoute } | null;
 }
 
 export type GuidanceStore = StoreApi<GuidanceState>;

@@ -1,11 +1,10 @@
 import { type ReactElement, useMemo, useState } from "react";
-import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import type { MapViewProps } from "@/device/map";
 import { useTheme } from "@/hooks/useTheme";
-import { getFollowCamera, getOverviewCamera } from "@/lib/map/camera";
 import { getBounds, getZoomScale, projectCoordinate } from "@/lib/map/projection";
 
 import { AnimatedMarker } from "./AnimatedMarker";
@@ -14,6 +13,7 @@ import { DriverMarker, VehicleMarker } from "./markers";
 import { ROUTE_GLOW_FACTOR, ROUTE_WIDTH, RouteLine } from "./RouteLine";
 import { SceneCanvas } from "./SceneCanvas";
 import { SceneLayer } from "./SceneLayer";
+import { useCameraTarget } from "./useCameraTarget";
 import { useMapCamera } from "./useMapCamera";
 import { useMapLines } from "./useMapLines";
 
@@ -21,19 +21,8 @@ import { useMapLines } from "./useMapLines";
 export function StreetMap(props: MapViewProps): ReactElement {
   const { driver, destination, route, cameraMode, insets, onGesture } = props;
   const { map } = useTheme();
-  const windowSize = useWindowDimensions();
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const { width, height } = layout ?? windowSize;
-  const { top, bottom } = insets;
-  const viewport = useMemo(
-    () => ({ width, height, insets: { top, bottom } }),
-    [width, height, top, bottom],
-  );
-
   const { nearRoute, farRoute, dashedLine, overview } = useMapLines(props);
-  const overviewCamera = useMemo(() => getOverviewCamera(overview, viewport), [overview, viewport]);
-  const target =
-    cameraMode === "overview" || driver === null ? overviewCamera : getFollowCamera(driver);
+  const { target, viewport, handleLayout } = useCameraTarget(props, overview);
   const { camera, anchor, scene, gesture } = useMapCamera({
     target,
     mode: cameraMode,
@@ -64,10 +53,7 @@ export function StreetMap(props: MapViewProps): ReactElement {
   );
 
   return (
-    <View
-      style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-    >
+    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -104,7 +90,7 @@ export function StreetMap(props: MapViewProps): ReactElement {
           )}
         </View>
       </GestureDetector>
-      <MapCredit bottom={bottom} />
+      <MapCredit bottom={insets.bottom} />
     </View>
   );
 }

@@ -46,6 +46,10 @@ export function getAnchor(viewport: Viewport): Point {
   };
 }
 
+function getCentreOffset(viewport: Viewport): Point {
+  return { x: 0, y: getVisibleHeight(viewport) * (0.5 - ANCHOR_HEIGHT_FRACTION) };
+}
+
 function rotatePoint({ x, y }: Point, degrees: number): Point {
   "worklet";
   const cosine = Math.cos((degrees * Math.PI) / 180);
@@ -84,6 +88,11 @@ export function zoomCamera(camera: Camera, factor: number, focus: Point): Camera
   return panCamera({ ...camera, ...convertToWorldPoint(camera, focus), zoom }, focus);
 }
 
+/** Returns the world point in the middle of the visible area. */
+export function getVisibleCentre(camera: Camera, viewport: Viewport): Point {
+  return convertToWorldPoint(camera, getCentreOffset(viewport));
+}
+
 export function getFollowCamera(driver: DriverPosition): Camera {
   return { ...projectCoordinate(driver), zoom: FOLLOW_ZOOM, bearing: driver.heading };
 }
@@ -98,5 +107,5 @@ export function getOverviewCamera(coordinates: readonly Coordinate[], viewport: 
   );
   const zoom = Math.min(FOLLOW_ZOOM, Math.max(MIN_ZOOM, getZoomForScale(scale)));
   const centred = { x: (left + right) / 2, y: (top + bottom) / 2, zoom, bearing: 0 };
-  return panCamera(centred, { x: 0, y: visibleHeight * (0.5 - ANCHOR_HEIGHT_FRACTION) });
+  return panCamera(centred, getCentreOffset(viewport));
 }

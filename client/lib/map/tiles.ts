@@ -1,3 +1,4 @@
+import type { BoundingBox } from "@/api/driverApi";
 import type { MapFeatures } from "@/api/types";
 
 import { decodePolyline } from "../polyline";
@@ -40,13 +41,12 @@ function getTileOrigin({ level, column, row }: TileId): Point {
   return { x: column * size, y: row * size };
 }
 
-/** Returns west, south, east and north in degrees. */
-export function getTileBoundingBox(tile: TileId): [number, number, number, number] {
+export function getTileBoundingBox(tile: TileId): BoundingBox {
   const northWest = unprojectPoint(getTileOrigin(tile));
   const southEast = unprojectPoint(
     getTileOrigin({ ...tile, column: tile.column + 1, row: tile.row + 1 }),
   );
-  return [northWest.lng, southEast.lat, southEast.lng, northWest.lat];
+  return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
 
 /** Returns the tiles that cover `scene`. Each is at least 512 screen points across. */
