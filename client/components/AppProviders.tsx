@@ -13,6 +13,7 @@ import { ThemeContext } from "@/hooks/useTheme";
 import { createFormatter, resolveLocale } from "@/lib/format";
 import type { Services } from "@/services/createServices";
 
+import { ErrorBoundary } from "./ErrorBoundary";
 import { OverlayHost } from "./Overlay";
 
 interface ProviderProps {
@@ -32,7 +33,9 @@ export function AppProviders({
             <KeyboardProvider>
               <ThemeProvider>
                 <FormatterProvider>
-                  <OverlayHost>{children}</OverlayHost>
+                  <ErrorBoundary>
+                    <OverlayHost>{children}</OverlayHost>
+                  </ErrorBoundary>
                 </FormatterProvider>
               </ThemeProvider>
             </KeyboardProvider>

@@ -3,6 +3,7 @@ import { Component, type ReactNode } from "react";
 import { Button } from "./Button";
 import { CallDispatchButton } from "./CallDispatchButton";
 import { EmptyState } from "./EmptyState";
+import { OverlayHost } from "./Overlay";
 import { Screen } from "./Screen";
 
 interface ErrorBoundaryState {
@@ -20,25 +21,27 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen
-        footer={
-          <>
-            <Button
-              label="Try again"
-              icon="refresh-cw"
-              onPress={() => this.setState({ hasError: false })}
-            />
-            <CallDispatchButton />
-          </>
-        }
-      >
-        <EmptyState
-          icon="alert-triangle"
-          tone="warning"
-          title="Something went wrong"
-          message="This screen couldn't be shown. Your jobs are saved, and a charge in progress keeps running."
-        />
-      </Screen>
+      <OverlayHost>
+        <Screen
+          footer={
+            <>
+              <Button
+                label="Try again"
+                icon="refresh-cw"
+                onPress={() => this.setState({ hasError: false })}
+              />
+              <CallDispatchButton />
+            </>
+          }
+        >
+          <EmptyState
+            icon="alert-triangle"
+            tone="warning"
+            title="Something went wrong"
+            message="This screen couldn't be shown. Your jobs are saved, and a charge in progress keeps running."
+          />
+        </Screen>
+      </OverlayHost>
     );
   }
 }

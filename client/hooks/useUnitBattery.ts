@@ -1,0 +1,17 @@
+import { RESERVE_SOC } from "@/unit/messages";
+
+import { useAppStore } from "./useAppStore";
+
+export interface UnitBattery {
+  /** This phone's last reading, else the server's, else null. */
+  soc: number | null;
+  /** The unit is known to be below its reserve. */
+  isLow: boolean;
+}
+
+export function useUnitBattery(): UnitBattery {
+  const measuredSoc = useAppStore("unit", (state) => state.soc);
+  const storedSoc = useAppStore("auth", (state) => state.driver?.unit?.lastSoc ?? null);
+  const soc = measuredSoc ?? storedSoc;
+  return { soc, isLow: soc !== null && soc < RESERVE_SOC };
+}

@@ -1,0 +1,144 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+
+import type { Zone } from "@/api/types";
+import { CallDispatchButton } from "@/components/CallDispatchButton";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { Notice, type NoticeProps } from "@/components/Notice";
+import { useAppStore } from "@/hooks/useAppStore";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useServices } from "@/hooks/useServices";
+import type { OfferBlocker } from "@/lib/availability";
+import { findZoneEntry } from "@/lib/zoneEntry";
+import { RESERVE_SOC } from "@/unit/messages";
+
+import { useAvailability } from "./useAvailability";
+
+/** The first fix of a shift normally arrives within this time, so no notice is needed before it. */
+const NO_FIX_NOTICE_DELAY_MS = 5000;
+
+/** One notice, with its fix, for each reason that offers cannot arrive. */
+export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
+  const navigation = useNavigation();
+  const { device, permissions, realtime, stores, unit } = useServices();
+  const { formatPercent } = useFormatter();
+  const { blockers } = useAvailability();
+  const hasRequestedShift = useAppStore(
+    "shift",
+    (state) => state.isOnShift || state.blocker !== null,
+  );
+  const canPromptForLocation = useAppStore(
+    "permissions",
+    (state) => state.location === "requestable",
+  );
+  const isUnitConnected = useAppStore("unit", (state) => state.linkState === "connected");
+  const fix = useAsyncAction((applyFix: () => unknown) => applyFix());
+
+  function createAction(label: string, applyFix: () => unknown): NoticeProps["action"] {
+    return { label, onPress: () => fix.runAction(applyFix) };
+  }
+
+  function fixLocation(): Promise<unknown> {
+    return permissions.fixPermission("location");
+  }
+
+  async function openDirections(): Promise<void> {
+    const position = stores.location.getState().fix;
+    if (position) await device.system.openMapApp(findZoneEntry(zone, position));
+  }
+
+  /** A new driver has neither a unit nor the permission, which is no problem until the shift is switched on. */
+  function isRelevant(blocker: OfferBlocker): boolean {
+    const isSetupStep =
+      blocker === "noUnit" || (blocker === "locationDenied" && canPromptForLocation);
+    return hasRequestedShift || !isSetupStep;
+  }
+
+  const notices: Record<OfferBlocker, NoticeProps> = {
+    suspended: {
+      tone: "danger",
+      icon: "user-x",
+      title: "Your account is suspended",
+      message: "You will be signed out once your work has synced.",
+    },
+    signInExpired: {
+      icon: "clock",
+      title: "Your sign-in has expired",
+      message: "Finish this job, then sign in again to sync it.",
+    },
+    offline: {
+      icon: "cloud-off",
+      title: "No connection",
+      message: "Your work is saved on this phone and syncs when you're back online.",
+      action: createAction("Reconnect", () => realtime.reconnect()),
+    },
+    noUnit: {
+      icon: "bluetooth",
+      title: "Pair your charging unit",
+      message: "You need a paired unit to go on shift.",
+      action: createAction("Pair unit", () => navigation.navigate("PairUnit")),
+    },
+    locationDenied: {
+      icon: "map-pin",
+      title: "Location access is needed",
+      message: "Kilovan uses it on shift to send you nearby requests and guide you to the car.",
+      action: createAction(canPromptForLocation ? "Allow location" : "Open settings", fixLocation),
+    },
+    locationApproximate: {
+      icon: "crosshair",
+      title: "Precise location is needed",
+      message: "An approximate location can't guide you to the car.",
+      action: createAction("Turn on precise location", fixLocation),
+    },
+    locationDisabled: {
+      icon: "map-pin",
+      title: "Location is off on this phone",
+      message: "Turn it on to get requests near you.",
+      action: createAction("Turn on location", fixLocation),
+    },
+    unitLow: {
+      icon: "battery",
+      title: "Recharge your unit",
+      message: `Requests resume when its battery is at ${formatPercent(RESERVE_SOC)} or more.`,
+      action: isUnitConnected
+        ? undefined
+        : createAction("Check battery again", () => unit.connectUnit()),
+    },
+    noFix: {
+      icon: "crosshair",
+      title: "No GPS signal",
+      message: "Requests need your position. Move out of the garage or away from tall buildings.",
+      action: createAction("Check location settings", () => device.system.openSettings("location")),
+    },
+    outsideZone: {
+      icon: "map",
+      title: "You're outside your zone",
+      message: `Requests resume when you're back in ${zone.name}.`,
+      action: createAction("Directions to zone", openDirections),
+    },
+  };
+
+  return (
+    <>
+      {blockers
+        .filter(isRelevant)
+        .map((blocker) =>
+          blocker === "noFix" ? (
+            <DelayedNotice key={blocker} {...notices[blocker]} />
+          ) : (
+            <Notice key={blocker} {...notices[blocker]} />
+          ),
+        )}
+      {blockers.includes("suspended") && <CallDispatchButton variant="tinted" icon="phone" />}
+      <ErrorNotice message={fix.errorMessage} />
+    </>
+  );
+}
+
+function DelayedNotice(noticeProps: NoticeProps): ReactElement | null {
+  const { clock } = useServices().device;
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => clock.setTimer(NO_FIX_NOTICE_DELAY_MS, () => setIsDue(true)), [clock]);
+  return isDue ? <Notice {...noticeProps} /> : null;
+}

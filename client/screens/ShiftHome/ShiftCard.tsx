@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { HeroCard } from "@/components/HeroCard";
+import { Skeleton } from "@/components/Skeleton";
+import { StatusDot } from "@/components/StatusDot";
+import { Switch } from "@/components/Switch";
+import { spacing } from "@/constants/layout";
+import type { ColorName } from "@/constants/theme";
+import { useAppStore } from "@/hooks/useAppStore";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useServices } from "@/hooks/useServices";
+import type { AvailabilityStatus } from "@/lib/availability";
+
+import type { TotalsProps } from "./TodayTiles";
+import { useAvailability } from "./useAvailability";
+
+const STATUS_LABELS: Record<AvailabilityStatus, string> = {
+  waiting: "Waiting for requests",
+  onJob: "On a job",
+  offShift: "Not receiving requests",
+  connecting: "Connecting…",
+  offline: "Offline – not receiving jobs",
+  suspended: "No requests: account suspended",
+  signInExpired: "No requests: sign-in expired",
+  noUnit: "No requests: no unit paired",
+  locationDenied: "No requests: location not allowed",
+  locationApproximate: "No requests: location not precise",
+  locationDisabled: "No requests: location is off",
+  unitLow: "No requests: unit battery low",
+  noFix: "Finding your location…",
+  outsideZone: "No requests: outside your zone",
+};
+
+function getDotColor(status: AvailabilityStatus): ColorName {
+  if (status === "offShift") return "onHeroMuted";
+  return status === "waiting" || status === "onJob" ? "heroAccent" : "heroWarning";
+}
+
+export function ShiftCard({ totals, isLoading }: TotalsProps): ReactElement {
+  const { shift } = useServices();
+  const { formatMoney } = useFormatter();
+  const { status } = useAvailability();
+  const isOnShift = useAppStore("shift", (state) => state.isOnShift);
+  const isChanging = useAppStore("shift", (state) => state.isChanging);
+
+  return (
+    <HeroCard gradient={isOnShift ? "green" : "navy"} style={styles.card}>
+      <View style={styles.shiftRow}>
+        <View style={styles.fill}>
+          <AppText variant="heading" color="onHero">
+            {isOnShift ? "You're on shift" : "You're off shift"}
+          </AppText>
+          <View style={styles.statusRow}>
+            <View style={styles.dot}>
+              <StatusDot color={getDotColor(status)} isPulsing={status === "waiting"} />
+            </View>
+            <AppText variant="callout" color="onHeroMuted" aria-live="polite" style={styles.fill}>
+              {STATUS_LABELS[status]}
+            </AppText>
+          </View>
+        </View>
+        <Switch
+          label="On shift"
+          variant="hero"
+          isOn={isOnShift}
+          isPending={isChanging}
+          onChange={(isOn) => (isOn ? shift.startShift() : shift.endShift())}
+        />
+      </View>
+      <View accessible aria-busy={isLoading}>
+        <AppText variant="label" color="onHeroMuted">
+          Earned today
+        </AppText>
+        {isLoading ? (
+          <Skeleton width={160} height={44} color="onHero" style={styles.skeleton} />
+        ) : (
+          <AppText variant="figure" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+            {totals ? formatMoney(totals.earnings, totals.currency) : "–"}
+          </AppText>
+        )}
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxl, paddingBottom: spacing.lg },
+  fill: { flex: 1 },
+  shiftRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  statusRow: { flexDirection: "row", gap: spacing.sm, marginTop: 2 },
+  dot: { paddingTop: 6, paddingLeft: 2 },
+  skeleton: { marginVertical: 6 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Metrics } from "@/api/types";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import type { IconName } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { Skeleton } from "@/components/Skeleton";
+import { spacing } from "@/constants/layout";
+import type { Tone } from "@/constants/theme";
+import { useFormatter } from "@/hooks/useFormatter";
+
+export interface TotalsProps {
+  totals: Metrics | undefined;
+  isLoading: boolean;
+}
+
+export function TodayTiles({ totals, isLoading }: TotalsProps): ReactElement {
+  const { formatNumber } = useFormatter();
+  return (
+    <View style={styles.row}>
+      <TotalTile
+        icon="check-circle"
+        tone="info"
+        label="Jobs today"
+        value={totals && formatNumber(totals.jobCount)}
+        isLoading={isLoading}
+      />
+      <TotalTile
+        icon="zap"
+        tone="primary"
+        label="kWh today"
+        value={totals && formatNumber(totals.energyKwh, 2)}
+        isLoading={isLoading}
+      />
+    </View>
+  );
+}
+
+interface TotalTileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string | undefined;
+  isLoading: boolean;
+}
+
+function TotalTile({ icon, tone, label, value, isLoading }: TotalTileProps): ReactElement {
+  return (
+    <Card
+      accessible
+      aria-busy={isLoading}
+      aria-label={`${label}: ${value ?? "not loaded"}`}
+      style={styles.tile}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View>
+        {isLoading ? (
+          <Skeleton width={44} height={20} style={styles.skeleton} />
+        ) : (
+          <AppText variant="heading">{value ?? "–"}</AppText>
+        )}
+        <AppText variant="caption" color="textMuted">
+          {label}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  tile: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  skeleton: { marginVertical: spacing.xs },
+});
