@@ -1,8 +1,8 @@
 import { type Coordinate, getDistanceM } from "./geo";
 import type { RouteProgress } from "./routeProgress";
 
-/** Straight-line metres that a van covers per second in a city, detours included. */
-const STRAIGHT_LINE_SPEED_MPS = 6;
+/** Straight-line metres that a van covers per second in a city, detours included. The server assumes the same. */
+const STRAIGHT_LINE_SPEED_MPS = 25 / 3.6;
 
 export interface ArrivalEstimate {
   remainingM: number;

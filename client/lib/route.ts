@@ -1,7 +1,11 @@
 import type { Maneuver, Route } from "@/api/types";
 
-import { decodePolyline, type MeasuredLine, measureLine } from "./polyline";
+import { getBearing } from "./geo";
+import { getTurnAngle } from "./heading";
+import { decodePolyline, getPointAtDistance, type MeasuredLine, measureLine } from "./polyline";
 import { buildSegmentGrid, type SegmentGrid } from "./segmentGrid";
+
+const BEARING_SAMPLE_LENGTH_M = 30;
 
 /** A manoeuvre and the road from it to the next one. */
 export interface RouteStep {
@@ -51,4 +55,14 @@ export function prepareRoute(source: Route): GuidedRoute {
   });
 
   return { ...line, source, steps, stepIndexes, grid: buildSegmentGrid(line) };
+}
+
+/** Returns the change of direction from the road before `step` to the road after it, in degrees clockwise. */
+export function getExitAngle(route: GuidedRoute, { startM, endM }: RouteStep): number {
+  const getBearingFrom = (distanceM: number) =>
+    getBearing(
+      getPointAtDistance(route, distanceM),
+      getPointAtDistance(route, distanceM + BEARING_SAMPLE_LENGTH_M),
+    );
+  return getTurnAngle(getBearingFrom(startM - BEARING_SAMPLE_LENGTH_M), getBearingFrom(endM));
 }

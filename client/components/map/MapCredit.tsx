@@ -20,7 +20,7 @@ export const MapCredit = memo(function MapCredit({ bottom }: { bottom: number })
 const styles = StyleSheet.create({
   credit: {
     position: "absolute",
-    left: 12,
+    right: 12,
     paddingHorizontal: 4,
     borderRadius: 4,
     fontFamily: fonts.regular,

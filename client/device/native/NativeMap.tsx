@@ -26,8 +26,6 @@ import {
 import { getZoomScale, unprojectPoint } from "@/lib/map/projection";
 
 const APPLE_FIELD_OF_VIEW_DEGREES = 30;
-/** Apple's and Google's own logos occupy the bottom left corner of the padded map. */
-const PROVIDER_LOGO_HEIGHT = 30;
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const DASH_PATTERN = [8, 12];
 
@@ -169,7 +167,7 @@ function ThemedMap(props: MapViewProps): ReactElement {
           <DriverMarker />
         </View>
       )}
-      <MapCredit bottom={insets.bottom + PROVIDER_LOGO_HEIGHT} />
+      <MapCredit bottom={insets.bottom} />
     </View>
   );
 }
