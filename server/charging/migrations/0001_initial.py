@@ -3,6 +3,7 @@ import uuid
 from decimal import Decimal
 
 import django.contrib.postgres.functions
+import django.db.models.deletion
 import django.db.models.functions.datetime
 from django.db import migrations, models
 
@@ -10,7 +11,10 @@ from django.db import migrations, models
 class Migration(migrations.Migration):
     initial = True
 
-    dependencies = []
+    dependencies = [
+        ("fleet", "0002_shift_trigger"),
+        ("jobs", "0002_triggers"),
+    ]
 
     operations = [
         migrations.CreateModel(
@@ -89,6 +93,22 @@ class Migration(migrations.Migration):
                     "is_signed",
                     models.BooleanField(default=False, verbose_name="signature verified"),
                 ),
+                (
+                    "job",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="session",
+                        to="jobs.job",
+                    ),
+                ),
+                (
+                    "unit",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="sessions",
+                        to="fleet.unit",
+                    ),
+                ),
             ],
         ),
         migrations.CreateModel(
@@ -127,6 +147,15 @@ class Migration(migrations.Migration):
                 ),
                 ("meter_signature", models.CharField(blank=True, max_length=256)),
                 ("is_signed", models.BooleanField(verbose_name="signature verified")),
+                (
+                    "session",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="meter_records",
+                        to="charging.chargesession",
+                    ),
+                ),
             ],
             options={
                 "ordering": ("received_at",),
@@ -158,10 +187,71 @@ class Migration(migrations.Migration):
                         blank=True, null=True, verbose_name="battery (%)"
                     ),
                 ),
+                (
+                    "session",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="telemetry",
+                        to="charging.chargesession",
+                    ),
+                ),
             ],
             options={
                 "verbose_name_plural": "telemetry summaries",
                 "ordering": ("t",),
             },
+        ),
+        migrations.AddConstraint(
+            model_name="chargesession",
+            constraint=models.CheckConstraint(
+                condition=models.Q(
+                    models.Q(
+                        ("end_reason__isnull", True),
+                        ("ended_at__isnull", True),
+                        ("meter_stop_wh__isnull", True),
+                    ),
+                    models.Q(
+                        ("end_reason__in", ["target", "full", "manual", "fault", "link_lost"]),
+                        ("end_reason__isnull", False),
+                        ("ended_at__isnull", False),
+                    ),
+                    _connector="OR",
+                ),
+                name="session_end_complete",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="chargesession",
+            constraint=models.CheckConstraint(
+                condition=models.Q(("ended_at__gte", models.F("started_at"))),
+                name="session_ends_after_start",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="chargesession",
+            constraint=models.CheckConstraint(
+                condition=models.Q(("end_soc__lte", 100), ("start_soc__lte", 100)),
+                name="session_soc_in_range",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="chargesession",
+            constraint=models.CheckConstraint(
+                condition=models.Q(("energy_kwh__gte", 0)), name="session_energy_not_negative"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="meterrecord",
+            constraint=models.UniqueConstraint(
+                fields=("session", "meter_stop_wh", "end_reason", "meter_signature"),
+                name="meter_record_unique",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="telemetrysummary",
+            constraint=models.UniqueConstraint(
+                fields=("session", "t"), name="one_summary_per_instant"
+            ),
         ),
     ]
