@@ -10,6 +10,7 @@ import { createStores, type Stores } from "@/stores";
 
 import { AuthService } from "./auth/authService";
 import { TokenManager } from "./auth/tokenManager";
+import { ChargingService } from "./charging/chargingService";
 import { Deadlines } from "./deadlines";
 import { GuidanceService } from "./guidance";
 import { subscribeToCancellations } from "./jobs/cancellationAlert";
@@ -25,6 +26,7 @@ import { subscribeToServerSync } from "./serverSync";
 import { SettingsService } from "./settings";
 import { ShiftService } from "./shift";
 import { TrackingService } from "./tracking";
+import { UnitService } from "./unit/unitService";
 
 export interface ServicesConfig {
   /** The server's base URL, such as "https://dispatch.example.com". */
@@ -34,6 +36,7 @@ export interface ServicesConfig {
 export interface Services {
   api: DriverApi;
   auth: AuthService;
+  charging: ChargingService;
   deadlines: Deadlines;
   device: Device;
   guidance: GuidanceService;
@@ -47,6 +50,7 @@ export interface Services {
   settings: SettingsService;
   shift: ShiftService;
   stores: Stores;
+  unit: UnitService;
   /** Resolves once the stored state is restored, without waiting for the network. Later calls share the first. */
   start(): Promise<void>;
   /** Drops every subscription, timer, request and socket and writes nothing, as a killed process would. */
@@ -95,6 +99,8 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
   const shift = new ShiftService({ ...base, auth, permissions });
   const tracking = new TrackingService({ ...base, jobs });
   const guidance = new GuidanceService(base);
+  const unit = new UnitService({ ...base, auth, permissions });
+  const charging = new ChargingService({ ...base, jobs, outbox, unit });
 
   const subscriptions: Unsubscribe[] = [];
   let startup: Promise<void> | null = null;
@@ -133,6 +139,8 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
       subscribeToCancellations(stores.job, device),
     );
     guidance.start();
+    unit.start();
+    charging.start();
     await Promise.all([settings.restoreSettings(), permissions.refreshPermissions()]);
     await auth.restoreSignIn();
   }
@@ -144,12 +152,15 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
     transport.stop();
     realtime.disconnect();
     guidance.stop();
+    charging.stop();
+    unit.stop();
     queryClient.clear();
   }
 
   return {
     api,
     auth,
+    charging,
     deadlines,
     device,
     guidance,
@@ -163,6 +174,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
     settings,
     shift,
     stores,
+    unit,
     start: () => (startup ??= startServices()),
     stop: stopServices,
   };

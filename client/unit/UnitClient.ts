@@ -44,7 +44,7 @@ export class UnitClient {
   private readonly stopMonitoring: Unsubscribe;
   private lastCommandId = 0;
   private lastWrite = Promise.resolve();
-  private isClosed = false;
+  isClosed = false;
 
   constructor(
     private readonly connection: BleConnection,

@@ -35,7 +35,6 @@ export type RejectionCode =
   | "battery_low"
   | "no_cable"
   | "storage_full"
-  | "no_session"
   | "session_running";
 
 const unsignedSchema = z.int().nonnegative();

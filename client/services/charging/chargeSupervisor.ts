@@ -1,0 +1,253 @@
+import { logFailure, runInBackground } from "@/lib/background";
+import { SerialQueue } from "@/lib/serialQueue";
+import type { OutboxEntry } from "@/stores/outboxStore";
+import { CommandRejectedError, LinkError } from "@/unit/errors";
+import type { UnitEvent } from "@/unit/messages";
+import type { UnitClient } from "@/unit/UnitClient";
+
+import { ChargeLedger, hasEnded, type LedgerEntry } from "./chargeLedger";
+import type { ChargingDependencies } from "./dependencies";
+import { ReconnectWindow } from "./reconnectWindow";
+import { SessionRecorder } from "./sessionRecorder";
+import { getStartBlocker } from "./startBlocker";
+import { getMinuteIndex } from "./telemetry";
+import { SAVE_INTERVAL_MS } from "./telemetryLog";
+
+const RECONCILE_KEY = "charge.reconcile";
+/** The delay after the last reading, or after a failed operation, until the unit is asked again. */
+const RECONCILE_DELAY_MS = 5_000;
+
+/** Keeps one driver's ledger in step with the unit. Operations run one at a time and never reject. */
+export class ChargeSupervisor {
+  readonly ledger: ChargeLedger;
+
+  private readonly queue = new SerialQueue();
+  private readonly recorder: SessionRecorder;
+  private readonly reconnectWindow: ReconnectWindow;
+  private isStopped = false;
+
+  constructor(
+    private readonly dependencies: ChargingDependencies,
+    driverId: string,
+  ) {
+    this.ledger = new ChargeLedger(dependencies.persistence, driverId);
+    this.recorder = new SessionRecorder(dependencies, this.ledger, driverId);
+    this.reconnectWindow = new ReconnectWindow(dependencies, this.ledger, (entry, deadline) => {
+      void this.runOperation(() => this.expireEntry(entry, deadline));
+    });
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  startCharge(): Promise<void> {
+    return this.runOperation(() => this.sendStart());
+  }
+
+  stopCharge(): Promise<void> {
+    const { stores, unit } = this.dependencies;
+    const { job } = stores.job.getState();
+    const entry = this.ledger.findEntry(job?.id);
+    const unitId = entry?.unitId ?? job?.session?.unitId;
+    const client = unitId ? unit.link.getClient(unitId) : null;
+    // Sent outside the queue, so that power is cut even while the storage is slow or failing.
+    if (job && client) runInBackground("Sending Stop", client.stopSession(job.id));
+    if (entry) this.ledger.updateEntry(entry, { isStopRequested: true });
+    return this.reconcileEntries();
+  }
+
+  /** Compares every entry with the unit's state, or opens its reconnect window if there is no link. */
+  reconcileEntries(): Promise<void> {
+    return this.runOperation(async () => {
+      await this.adoptJobSession();
+      // Newest first: a running session must reach the unit before its link-loss stop.
+      for (const entry of [...this.ledger.entries].reverse()) {
+        await this.runWithClient(entry, (client) => this.reconcileEntry(entry, client));
+      }
+    });
+  }
+
+  handleLinkLoss(): void {
+    for (const entry of this.ledger.entries)
+      this.awaitReconnection(entry, this.dependencies.device.clock.getTime());
+  }
+
+  handleUnitEvent(event: UnitEvent): void {
+    if (event.type === "status") return;
+    const sessionId = event.type === "reading" ? event.sessionId : event.session.sessionId;
+    const entry = this.ledger.entries.find((candidate) => candidate.sessionId === sessionId);
+    if (!entry) return;
+    if (event.type === "ended") {
+      void this.runOperation(async () => {
+        if (!hasEnded(entry)) await this.recorder.recordSession(entry, event.session);
+      });
+    } else if (entry.stage === "running" && entry.start) {
+      this.ledger.getLog(entry).addReading(event.reading, entry.start.meterStartWh);
+      this.scheduleReconciliation();
+      if (getMinuteIndex(event.reading) > entry.summarizedMinuteCount)
+        void this.runOperation(() => this.recorder.recordSummaries(entry));
+    }
+  }
+
+  handleDelivery(delivery: OutboxEntry): void {
+    if (delivery.kind !== "sessionEnd") return;
+    void this.runOperation(async () => {
+      const entry = this.ledger.findEntry(delivery.jobId);
+      if (!entry) return;
+      if (delivery.body.meterSignature)
+        this.ledger.updateEntry(entry, { stage: "stored", reconnectDeadline: null });
+      await this.ledger.getLog(entry).removeStoredSamples();
+    });
+    void this.reconcileEntries();
+  }
+
+  private async sendStart(): Promise<void> {
+    const { device, stores } = this.dependencies;
+    const { job, unitToken } = stores.job.getState();
+    const unit = stores.unit.getState();
+    if (
+      job?.status !== "on_site" ||
+      this.ledger.findEntry(job.id) ||
+      !unit.pairing ||
+      getStartBlocker(unit)
+    )
+      return;
+    this.setStartError(unitToken ? null : "no_token");
+    if (!unitToken) return;
+    const entry = await this.ledger
+      .addEntry({
+        jobId: job.id,
+        unitId: unit.pairing.unitId,
+        sessionId: device.createUuid(),
+        stage: "starting",
+        start: null,
+      })
+      .catch((error: unknown) => {
+        this.setStartError("storage_failed");
+        throw error;
+      });
+    await this.runWithClient(entry, async (client) => {
+      const session = await client
+        .startSession(job.id, entry.sessionId, unitToken)
+        .catch((error: unknown) => {
+          if (!(error instanceof CommandRejectedError)) throw error;
+          this.setStartError(error.code);
+          return null;
+        });
+      // After a rejection the unit can still hold a record of this job, started from another phone.
+      await (session
+        ? this.recorder.recordSession(entry, session)
+        : this.reconcileEntry(entry, client));
+      this.scheduleReconciliation();
+    });
+  }
+
+  private async reconcileEntry(entry: LedgerEntry, client: UnitClient): Promise<void> {
+    if (entry.stage === "stored") {
+      await client.acknowledgeRecord(entry.jobId);
+      return this.ledger.removeEntry(entry);
+    }
+    const session = await (entry.isStopRequested
+      ? client.stopSession(entry.jobId)
+      : client.getSession(entry.jobId));
+    if (!session) {
+      // Start never arrived or, if the entry has started, the unit has lost its memory.
+      this.reportMissingResponse(entry);
+      await this.recorder.recordUnsignedEnd(entry, "fault");
+      return this.ledger.removeEntry(entry);
+    }
+    await this.recorder.recordSession(entry, session);
+    if (session.end) return;
+    this.scheduleReconciliation();
+    const { job } = this.dependencies.stores.job.getState();
+    if (entry.isStopRequested || (job?.id === entry.jobId && job.status === "charging")) return;
+    // No screen has a Stop button for this session.
+    this.ledger.updateEntry(entry, { isStopRequested: true });
+    await this.reconcileEntry(entry, client);
+  }
+
+  /** Covers a new phone, and a crash between the job's write and the ledger's. */
+  private async adoptJobSession(): Promise<void> {
+    const { job } = this.dependencies.stores.job.getState();
+    if (!job?.session) return;
+    const { id, unitId, startedAt, endedAt, meterStartWh, startSoc } = job.session;
+    const entry = this.ledger.findEntry(job.id);
+    if (entry && endedAt && !hasEnded(entry))
+      this.ledger.updateEntry(entry, { stage: "ended", reconnectDeadline: null });
+    if (entry || endedAt) return;
+    const start = { startedAt: Date.parse(startedAt), meterStartWh, startSoc };
+    await this.ledger.addEntry({ jobId: job.id, unitId, sessionId: id, stage: "adopted", start });
+  }
+
+  /** An adopted session may be running well under another phone, so only Stop can make it fail. */
+  private awaitReconnection(entry: LedgerEntry, linkLostAt: number): void {
+    const { stage, isStopRequested } = entry;
+    if (this.isStopped) return;
+    if (stage === "starting" || stage === "running" || (stage === "adopted" && isStopRequested)) {
+      this.reconnectWindow.openWindow(entry, linkLostAt);
+    }
+  }
+
+  private async expireEntry(entry: LedgerEntry, deadline: number): Promise<void> {
+    if (entry.reconnectDeadline !== deadline || !this.ledger.entries.includes(entry)) return;
+    if (entry.start) return this.recorder.recordUnsignedEnd(entry, "link_lost");
+    this.reportMissingResponse(entry);
+    this.ledger.updateEntry(entry, { stage: "unconfirmed", reconnectDeadline: null });
+  }
+
+  private async runWithClient(
+    entry: LedgerEntry,
+    sendCommands: (client: UnitClient) => Promise<void>,
+  ): Promise<void> {
+    const { link } = this.dependencies.unit;
+    const client = link.getClient(entry.unitId);
+    if (!client) return this.awaitReconnection(entry, this.estimateLinkLossTime(entry));
+    try {
+      await sendCommands(client);
+    } catch (error) {
+      if (!(error instanceof LinkError)) throw error;
+      if (!client.isClosed) link.reconnect();
+    }
+  }
+
+  /** A killed app stores no deadline, and its last stored sample is the best evidence. */
+  private estimateLinkLossTime(entry: LedgerEntry): number {
+    const sample = this.ledger.getLog(entry).latestSample;
+    return entry.start && sample
+      ? entry.start.startedAt + sample.elapsedMs + SAVE_INTERVAL_MS
+      : this.dependencies.device.clock.getTime();
+  }
+
+  private reportMissingResponse(entry: LedgerEntry): void {
+    const { charge, job } = this.dependencies.stores;
+    if (!entry.start && job.getState().job?.id === entry.jobId)
+      this.setStartError(charge.getState().startErrorCode ?? "no_response");
+  }
+
+  private setStartError(startErrorCode: string | null): void {
+    this.dependencies.stores.charge.setState({ startErrorCode });
+  }
+
+  private scheduleReconciliation(): void {
+    if (!this.isStopped)
+      this.dependencies.deadlines.setDelay(
+        RECONCILE_KEY,
+        RECONCILE_DELAY_MS,
+        () => void this.reconcileEntries(),
+      );
+  }
+
+  private async runOperation(operation: () => Promise<void>): Promise<void> {
+    try {
+      await this.queue.enqueueOperation(async () => {
+        if (this.isStopped) return;
+        await this.ledger.loadEntries();
+        await operation();
+      });
+    } catch (error) {
+      logFailure("A charge operation", error);
+      this.scheduleReconciliation();
+    }
+  }
+}

@@ -1,0 +1,17 @@
+import type { Device } from "@/device";
+import type { Deadlines } from "@/services/deadlines";
+import type { JobService } from "@/services/jobs/jobService";
+import type { OutboxService } from "@/services/outbox/outboxService";
+import type { Persistence } from "@/services/persistence";
+import type { UnitService } from "@/services/unit/unitService";
+import type { Stores } from "@/stores";
+
+export interface ChargingDependencies {
+  deadlines: Deadlines;
+  device: Pick<Device, "clock" | "createUuid" | "feedback" | "notifier" | "system">;
+  jobs: Pick<JobService, "recordSessionStart" | "recordTelemetry" | "recordSessionEnd">;
+  outbox: Pick<OutboxService, "onDelivered">;
+  persistence: Persistence;
+  stores: Pick<Stores, "auth" | "charge" | "job" | "unit">;
+  unit: Pick<UnitService, "link" | "setChargePriority">;
+}
