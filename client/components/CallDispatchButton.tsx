@@ -6,11 +6,17 @@ import { useServices } from "@/hooks/useServices";
 
 import { Button, type ButtonProps } from "./Button";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { IconButton } from "./IconButton";
+
+interface CallDispatchButtonProps extends Pick<ButtonProps, "variant" | "size" | "icon" | "style"> {
+  isIconOnly?: boolean;
+}
 
 /** Renders nothing if the driver's zone has no dispatch phone number. */
-export function CallDispatchButton(
-  buttonProps: Pick<ButtonProps, "variant" | "size" | "icon" | "style">,
-): ReactElement | null {
+export function CallDispatchButton({
+  isIconOnly = false,
+  ...buttonProps
+}: CallDispatchButtonProps): ReactElement | null {
   const { system } = useServices().device;
   const phoneNumber = useAppStore("auth", (state) => state.driver?.zone.dispatchPhone ?? "");
   const call = useAsyncAction(() => system.callPhoneNumber(phoneNumber));
@@ -18,7 +24,11 @@ export function CallDispatchButton(
 
   return (
     <>
-      <Button label="Call dispatch" variant="text" onPress={call.runAction} {...buttonProps} />
+      {isIconOnly ? (
+        <IconButton label="Call dispatch" icon="phone" onPress={call.runAction} />
+      ) : (
+        <Button label="Call dispatch" variant="text" onPress={call.runAction} {...buttonProps} />
+      )}
       <ConfirmDialog
         isVisible={call.error !== null}
         icon="phone-off"

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
-import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { AppText } from "@/components/AppText";
@@ -11,6 +11,7 @@ import { TextField } from "@/components/TextField";
 import { spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
 import { emailSchema, getFieldError, passwordSchema } from "@/lib/credentials";
 import { isServerUnavailable } from "@/lib/errorMessages";
@@ -34,7 +35,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
   const { auth } = useServices();
   const signOutReason = useAppStore("auth", (state) => state.signOutReason);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortScreen = useWindowDimensions().height < 720;
+  const isShortScreen = useIsShortScreen();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const [email, setEmail] = useState("");
