@@ -63,7 +63,9 @@ MARKET_STREET = create_curve(
 UNION_BOULEVARD = create_curve((-1160, 680), (-500, 720), (0, 710), (760, 700), (2100, 830))
 LIBERTY_AVENUE = create_curve((-400, -620), (380, 250), (760, 700), (1250, 1230), (1900, 1870))
 SUMMIT_ROAD = create_curve((-330, -12), (-640, 700), (-860, 1300), (-1250, 2050))
-ORCHARD_ROAD = create_curve((-1580, -205), (-1380, -850), (-900, -1330), (-240, -1490), (900, -1890))
+ORCHARD_ROAD = create_curve(
+    (-1580, -205), (-1380, -850), (-900, -1330), (-240, -1490), (900, -1890)
+)
 # fmt: on
 
 RIVERSIDE_OFFSET_M = 150

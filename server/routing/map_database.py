@@ -65,7 +65,7 @@ def write_features(database_path: Path, features: Iterable[Feature]) -> None:
 def select_features(
     database_path: Path, bbox: BoundingBox, span_m: float, limit: int
 ) -> list[tuple[str, str, bytes]]:
-    """Return (kind, name, WKB) of the features in `bbox` shown at `span_m`, most prominent first."""
+    """Return (kind, name, WKB) of the features in `bbox` at `span_m`, most prominent first."""
     uri = f"{database_path.absolute().as_uri()}?mode=ro&immutable=1"
     with closing(sqlite3.connect(uri, uri=True)) as connection:
         parameters = {**bbox._asdict(), "span_m": span_m, "limit": limit}

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from functools import lru_cache
 from pathlib import Path
-from typing import Literal, NamedTuple
+from typing import NamedTuple
 
 from django.conf import settings
 from django.db.models import TextChoices
@@ -77,7 +77,7 @@ def read_metadata(directory: Path) -> RoadData:
 
 
 def find_road_data() -> RoadData | None:
-    """Return the current import. The symlink is read on every call, so a new import shows at once."""
+    """Return the current import. Every call reads the symlink, so a new import shows at once."""
     root_directory = Path(settings.ROAD_DATA_DIRECTORY)
     link = root_directory / CURRENT_LINK_NAME
     if not link.is_symlink():
@@ -94,10 +94,6 @@ def get_road_data() -> RoadData:
     if road_data is None:
         raise RoutingUnavailableError
     return road_data
-
-
-def get_road_data_status() -> Literal["ok", "missing"]:
-    return "missing" if find_road_data() is None else "ok"
 
 
 def get_road_data_bounds() -> BoundingBox:

@@ -77,7 +77,7 @@ def read_features(source_path: Path) -> tuple[list[Feature], list[Feature]]:
             f"{source_path} is not a complete OpenStreetMap PBF file ({error})."
         ) from error
     streets = list(collector.merge_streets())
-    if not streets:
+    if not collector.has_drivable_road:
         raise RoadImportError(f"{source_path} contains no drivable roads.")
     bounds = shapely.total_bounds([street.geometry for street in streets])
     sea_polygons = create_sea_polygons(collector.coastlines, shapely.box(*bounds))
@@ -89,6 +89,7 @@ class FeatureCollector:
     def __init__(self) -> None:
         self.areas: list[Feature] = []
         self.coastlines: list[LineString] = []
+        self.has_drivable_road = False
         self._street_lines: dict[tuple[str, str], list[LineString]] = defaultdict(list)
         self._wkb_factory = osmium.geom.WKBFactory()
 
@@ -96,7 +97,9 @@ class FeatureCollector:
         tags = way.tags
         if tags.get("highway") in STREET_CLASSES and tags.get("area") != "yes":
             name = tags.get("name") or tags.get("ref") or ""
-            self._street_lines[tags["highway"], name].extend(_create_lines(way))
+            for line in _create_lines(way):
+                self._street_lines[tags["highway"], name].append(line)
+                self.has_drivable_road |= tags.get("motor_vehicle", tags.get("access")) != "no"
         elif tags.get("waterway") in WATERWAY_WIDTHS_M and tags.get("tunnel", "no") == "no":
             for line in _create_lines(way):
                 polygon = _buffer_line(line, WATERWAY_WIDTHS_M[tags["waterway"]])
