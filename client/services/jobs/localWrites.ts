@@ -156,7 +156,7 @@ export function applyTelemetry(
 
 /**
  * A signed end is queued again after its delivery, because only a delivery lets the unit drop its
- * record. A second end corrects the energy and leaves the status and the end reason.
+ * record. A signed end replaces an unsigned one and leaves the status.
  */
 export function applySessionEnd(
   record: JobRecord,
@@ -187,10 +187,10 @@ export function applySessionEnd(
     isFlagged: job.isFlagged || !isPlausible,
     session: {
       ...session,
-      endedAt: session.endedAt ?? end.endedAt,
-      endReason: session.endReason ?? end.endReason,
+      endedAt: end.endedAt,
+      endReason: end.endReason,
       meterStopWh: end.meterStopWh,
-      endSoc: end.endSoc ?? null,
+      endSoc: end.endSoc ?? session.endSoc,
       peakKw: end.peakKw,
       energyKwh,
       isSigned,
