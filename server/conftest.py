@@ -7,6 +7,8 @@ from config import celery_app
 from fleet.tests.factories import DriverFactory
 from tests.openapi import SchemaValidatingClient
 
+pytest_plugins = ["routing.tests.fixtures"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

@@ -2,9 +2,11 @@
 import os
 import sys
 
+import django
+from django.core.exceptions import ImproperlyConfigured
 from django.core.management import execute_from_command_line
 
-from config.keys import generate_keys
+from config.environment import generate_keys
 
 
 def main() -> None:
@@ -13,6 +15,10 @@ def main() -> None:
         sys.stdout.writelines(f"{name}={value}\n" for name, value in generate_keys().items())
         return
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+    try:
+        django.setup()
+    except ImproperlyConfigured as error:
+        sys.exit(str(error))
     execute_from_command_line(sys.argv)
 
 

@@ -506,7 +506,7 @@ paths:
         name: excludeJobIds
         schema:
           type: string
-        description: At most 100 comma-separated ids of jobs to leave out of the totals.
+        description: At most 100 comma-separated ids of jobs to leave out.
       - in: query
         name: period
         schema:
@@ -743,10 +743,6 @@ components:
   schemas:
     AcceptedOffer:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         job:
           $ref: '#/components/schemas/Job'
@@ -757,10 +753,6 @@ components:
       - unitToken
     ActiveJob:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         job:
           oneOf:
@@ -786,10 +778,6 @@ components:
       type: string
     ChargeSession:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -850,10 +838,6 @@ components:
       type: string
     Credentials:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         email:
           type: string
@@ -867,10 +851,6 @@ components:
       - password
     CustomerRequest:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -909,10 +889,6 @@ components:
       - status
     CustomerRequestCreate:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -990,10 +966,6 @@ components:
       - vehicleModel
     Driver:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1053,10 +1025,6 @@ components:
       type: string
     Health:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         isHealthy:
           type: boolean
@@ -1074,10 +1042,6 @@ components:
       - roadData
     Job:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1194,10 +1158,6 @@ components:
       - vehicleSoc
     JobAdjustment:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         at:
           type: string
@@ -1217,10 +1177,6 @@ components:
       - reason
     JobDetail:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1352,10 +1308,6 @@ components:
       - vehicleSoc
     JobPage:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         results:
           type: array
@@ -1384,10 +1336,6 @@ components:
       type: string
     LiveOffer:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         offer:
           oneOf:
@@ -1397,10 +1345,6 @@ components:
       - offer
     LocationReport:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         lat:
           type: number
@@ -1437,10 +1381,6 @@ components:
       - lng
     Maneuver:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         type:
           $ref: '#/components/schemas/ManeuverType'
@@ -1499,10 +1439,6 @@ components:
       type: string
     MapArea:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         rings:
           type: array
@@ -1514,10 +1450,6 @@ components:
       - rings
     MapFeatures:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         streets:
           type: array
@@ -1537,10 +1469,6 @@ components:
       - water
     MapStreet:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         name:
           type: string
@@ -1560,10 +1488,6 @@ components:
       type: string
     Metrics:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         period:
           $ref: '#/components/schemas/MetricsPeriod'
@@ -1613,10 +1537,6 @@ components:
       - startDate
     MetricsDay:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         date:
           type: string
@@ -1643,10 +1563,6 @@ components:
       type: 'null'
     Offer:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1728,10 +1644,6 @@ components:
       - vehicleModel
     PasswordReset:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         email:
           type: string
@@ -1741,10 +1653,6 @@ components:
       - email
     Polygon:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         type:
           $ref: '#/components/schemas/PolygonType'
@@ -1768,10 +1676,6 @@ components:
       type: string
     PushToken:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         pushToken:
           type:
@@ -1782,10 +1686,6 @@ components:
       - pushToken
     RefreshToken:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         refreshToken:
           type: string
@@ -1794,10 +1694,6 @@ components:
       - refreshToken
     Route:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         distanceM:
           type: number
@@ -1822,10 +1718,6 @@ components:
       - polyline
     SessionEnd:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         endedAt:
           type: string
@@ -1863,10 +1755,6 @@ components:
       - peakKw
     SessionStart:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1905,10 +1793,6 @@ components:
       - unitId
     ShiftChange:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         onShift:
           type: boolean
@@ -1916,10 +1800,6 @@ components:
       - onShift
     StatusChange:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         eventId:
           type: string
@@ -1960,10 +1840,6 @@ components:
       - status
     StatusEvent:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -1996,10 +1872,6 @@ components:
       - status
     TelemetryReport:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         t:
           type: string
@@ -2023,10 +1895,6 @@ components:
       - t
     TelemetrySummary:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         t:
           type: string
@@ -2048,10 +1916,6 @@ components:
       - t
     TelemetryUpload:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         summaries:
           type: array
@@ -2061,10 +1925,6 @@ components:
       - summaries
     TokenPair:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         accessToken:
           type: string
@@ -2075,10 +1935,6 @@ components:
       - refreshToken
     Unit:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string
@@ -2096,10 +1952,6 @@ components:
       - lastSoc
     UnitPairing:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         unitId:
           type: string
@@ -2109,10 +1961,6 @@ components:
       - unitId
     Zone:
       type: object
-      description: |-
-        Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-        A trailing underscore is dropped, so `from_` declares the key `from`.
       properties:
         id:
           type: string

@@ -9,23 +9,22 @@ from django.http import HttpRequest, QueryDict
 from accounts.models import MAX_PASSWORD_LENGTH, User
 from accounts.rate_limits import TooManyAttemptsError, limit_sign_in_failures
 
-
-class NewPasswordField(forms.CharField):
-    widget = forms.PasswordInput(
-        attrs={"autocomplete": "new-password", "autocapitalize": "none", "spellcheck": "false"}
-    )
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=MAX_PASSWORD_LENGTH, strip=False, **kwargs)
+NEW_PASSWORD_INPUT = forms.PasswordInput(
+    attrs={"autocomplete": "new-password", "autocapitalize": "none", "spellcheck": "false"}
+)
 
 
 class NewPasswordForm(forms.Form):
     """Unlike Django's SetPasswordForm, shows each error beside the field that caused it."""
 
-    password = NewPasswordField(
-        label="New password", help_text=f"At least {settings.PASSWORD_MIN_LENGTH} characters."
+    password = forms.CharField(
+        label="New password",
+        max_length=MAX_PASSWORD_LENGTH,
+        strip=False,
+        widget=NEW_PASSWORD_INPUT,
+        help_text=f"At least {settings.PASSWORD_MIN_LENGTH} characters.",
     )
-    confirmation = NewPasswordField(label="Confirm password")
+    confirmation = forms.CharField(label="Confirm password", strip=False, widget=NEW_PASSWORD_INPUT)
 
     def __init__(self, user: User, data: QueryDict | None) -> None:
         super().__init__(data)

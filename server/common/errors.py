@@ -34,3 +34,8 @@ class NotFoundError(ApiError):
 class ConflictError(ApiError):
     def __init__(self, code: str, detail: str, fields: FieldErrors | None = None) -> None:
         super().__init__(409, code, detail, fields)
+
+
+class RequestTooLargeError(ApiError):
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(413, "request_too_large", f"The request exceeds {max_bytes:,} bytes.")

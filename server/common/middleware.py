@@ -3,21 +3,32 @@ from collections.abc import Callable
 from django.http import HttpRequest, HttpResponse, QueryDict
 
 from common.error_handlers import render_error
-from common.errors import BadRequestError
+from common.errors import BadRequestError, RequestTooLargeError
+
+# Django itself puts no limit on an uploaded file.
+MAX_REQUEST_BYTES = 10_000_000
 
 
-class RejectNullCharactersMiddleware:
-    """Refuses a NUL character in the path, query or form data, since PostgreSQL text has none."""
+class RequestValidationMiddleware:
+    """Refuses an oversized request, and a NUL character, which PostgreSQL text cannot hold."""
 
     def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
-        if "\0" in request.path or _contains_null(request.GET) or _contains_null(request.POST):
+        content_length = str(request.META.get("CONTENT_LENGTH", ""))
+        if content_length.isdecimal() and float(content_length) > MAX_REQUEST_BYTES:
+            return render_error(request, RequestTooLargeError(MAX_REQUEST_BYTES))
+        if _has_null_character(request):
             error = BadRequestError("invalid_request", "The request contains a NUL character.")
             return render_error(request, error)
         return self.get_response(request)
 
 
-def _contains_null(parameters: QueryDict) -> bool:
-    return any("\0" in text for name, values in parameters.lists() for text in (name, *values))
+def _has_null_character(request: HttpRequest) -> bool:
+    # The API's bodies are left unread for its own parser and serializers.
+    form_data = request.POST if request.path.startswith("/admin/") else QueryDict()
+    parameters = [*request.GET.lists(), *form_data.lists()]
+    return "\0" in request.path or any(
+        "\0" in text for name, values in parameters for text in (name, *values)
+    )

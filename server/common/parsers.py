@@ -5,7 +5,7 @@ from typing import IO, Any
 from rest_framework.parsers import JSONParser
 from rest_framework.utils.json import strict_constant
 
-from common.errors import ApiError, BadRequestError
+from common.errors import BadRequestError, RequestTooLargeError
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -21,7 +21,7 @@ class JsonObjectParser(JSONParser):
     ) -> dict[str, Any]:
         body = stream.read(MAX_BODY_BYTES + 1)
         if len(body) > MAX_BODY_BYTES:
-            raise ApiError(413, "request_too_large", f"The body exceeds {MAX_BODY_BYTES} bytes.")
+            raise RequestTooLargeError(MAX_BODY_BYTES)
         try:
             data = json.loads(body, parse_constant=strict_constant)
         except (ValueError, RecursionError) as error:

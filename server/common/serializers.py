@@ -9,12 +9,10 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word[:1].upper() + word[1:] for word in other_words)
 
 
+# Fields, attributes and `validate_<field>` hooks are snake_case; the JSON is camelCase. A trailing
+# underscore is dropped, so `from_` declares the key `from`. This is not a docstring because every
+# OpenAPI component would inherit it as its description.
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Declares snake_case fields, attributes and `validate_<field>` hooks; the JSON is camelCase.
-
-    A trailing underscore is dropped, so `from_` declares the key `from`.
-    """
-
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         fields = {}
         for name, field in super().get_fields().items():

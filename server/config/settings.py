@@ -8,7 +8,7 @@ from urllib.parse import urlsplit
 import django_stubs_ext
 import environ
 
-from config.keys import read_key
+from config.environment import read_required_variable
 
 # Lets generic classes such as ModelAdmin[Job] be subscripted at run time.
 django_stubs_ext.monkeypatch()
@@ -19,8 +19,8 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(BASE_DIR / ".data")))
 ROAD_DATA_DIRECTORY = Path(env.str("ROAD_DATA_DIRECTORY", default=str(DATA_DIRECTORY / "roads")))
 
-SECRET_KEY = read_key("SECRET_KEY")
-UNIT_TOKEN_SIGNING_KEY = read_key("UNIT_TOKEN_SIGNING_KEY")
+SECRET_KEY = read_required_variable("SECRET_KEY")
+UNIT_TOKEN_SIGNING_KEY = read_required_variable("UNIT_TOKEN_SIGNING_KEY")
 DEBUG = env.bool("DEBUG", default=False)
 
 INSTALLED_APPS = [
@@ -58,7 +58,7 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     # Keep a synchronous middleware last: under ASGI, Django then runs the whole chain in one
     # thread instead of switching threads for each hook above.
-    "common.middleware.RejectNullCharactersMiddleware",
+    "common.middleware.RequestValidationMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -84,7 +84,7 @@ USE_I18N = False
 
 # HTTP
 
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+PUBLIC_URL = read_required_variable("PUBLIC_URL").rstrip("/")
 PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[PUBLIC_HOST])
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
@@ -104,7 +104,10 @@ SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_C
 # Database
 
 DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=0)
-DATABASES = {"default": env.db("DATABASE_URL") | {"CONN_HEALTH_CHECKS": True}}
+DATABASES = {
+    "default": env.db_url_config(read_required_variable("DATABASE_URL"))
+    | {"CONN_HEALTH_CHECKS": True}
+}
 database_options = DATABASES["default"].setdefault("OPTIONS", {})
 database_options.setdefault("connect_timeout", 5)
 if DATABASE_POOL_SIZE:

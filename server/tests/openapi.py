@@ -19,6 +19,15 @@ def get_schema():
     return json.loads(OpenApiJsonRenderer().render(schema))
 
 
+def get_operations():
+    """Return (method, path template) by operation id."""
+    return {
+        operation["operationId"]: (method, path_template)
+        for path_template, path_item in get_schema()["paths"].items()
+        for method, operation in path_item.items()
+    }
+
+
 def find_operation(method, path):
     paths = get_schema()["paths"]
     # Literal paths are matched first, so /jobs/active does not match /jobs/{id}.

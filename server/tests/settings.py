@@ -4,7 +4,7 @@ import os
 import secrets
 import tempfile
 
-from config.keys import generate_keys
+from config.environment import generate_keys
 
 data_directory = tempfile.TemporaryDirectory(prefix="kilovan-test-")
 

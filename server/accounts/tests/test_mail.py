@@ -1,0 +1,90 @@
+from datetime import timedelta
+from smtplib import SMTPException
+from unittest.mock import patch
+
+import pytest
+from django.utils import timezone
+
+from accounts.models import PendingMail
+from accounts.password_links import find_link_user
+from accounts.services import queue_invitation
+from accounts.tasks import delete_expired_records, send_pending_mail
+from accounts.tests.factories import UserFactory
+
+LINK_PREFIX = "http://testserver/account/set-password#"
+
+
+@pytest.fixture
+def request_reset(api_client, eager_tasks, django_capture_on_commit_callbacks):
+    def post_request(email):
+        with django_capture_on_commit_callbacks(execute=True):
+            return api_client.post("/auth/password-reset", {"email": email})
+
+    return post_request
+
+
+def get_link(message):
+    return next(line for line in message.body.splitlines() if line.startswith(LINK_PREFIX))
+
+
+def test_password_reset_mails_a_valid_link_to_the_stored_address(request_reset, mailoutbox):
+    user = UserFactory(email="sam@example.com")
+
+    request_reset("SAM@example.com")
+
+    [message] = mailoutbox
+    assert (message.to, message.subject) == (["sam@example.com"], "Reset your Kilovan password")
+    assert find_link_user(get_link(message).removeprefix(LINK_PREFIX)) == user
+
+
+def test_password_reset_for_an_unknown_address_succeeds_without_mail(request_reset, mailoutbox):
+    assert request_reset("unknown@example.com").status_code == 204
+    assert mailoutbox == []
+
+
+def test_inactive_user_gets_no_mail(request_reset, mailoutbox):
+    request_reset(UserFactory(is_active=False).email)
+
+    assert mailoutbox == []
+
+
+def test_invitation_has_the_same_link_in_text_and_html(db, mailoutbox):
+    queue_invitation(UserFactory(password=None))
+
+    send_pending_mail()
+
+    [message] = mailoutbox
+    assert message.subject == "Welcome to Kilovan"
+    assert f'href="{get_link(message)}"' in message.alternatives[0].content
+
+
+def test_mail_is_sent_once_after_the_mail_server_recovers(db, mailoutbox):
+    queue_invitation(UserFactory())
+    with patch("accounts.mail.send_mail", side_effect=SMTPException):
+        send_pending_mail()
+
+    send_pending_mail()
+    send_pending_mail()
+
+    assert len(mailoutbox) == 1
+
+
+def test_failing_mail_does_not_block_later_mail(db):
+    first_user, second_user = UserFactory.create_batch(2)
+    queue_invitation(first_user)
+    queue_invitation(second_user)
+
+    with patch("accounts.mail.send_mail", side_effect=[SMTPException, 1]):
+        send_pending_mail()
+
+    assert PendingMail.objects.get().email == first_user.email
+
+
+def test_mail_that_failed_for_a_day_is_discarded_and_logged(db, time_machine, caplog):
+    queue_invitation(UserFactory())
+    time_machine.move_to(timezone.now() + timedelta(hours=25))
+
+    delete_expired_records()
+
+    assert not PendingMail.objects.exists()
+    assert "Discarded 1 mails" in caplog.text
