@@ -29,3 +29,11 @@ export function createServerEnvironment(overrides: Environment = {}): Environmen
     ...overrides,
   };
 }
+
+/** Keeps the Expo CLI from contacting Expo's servers, so that it starts with no network. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  ...process.env,
+};

@@ -1,0 +1,80 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import type { Readable } from "node:stream";
+import { text } from "node:stream/consumers";
+
+import type { Environment } from "./environment";
+import { PYTHON_PATH, ROOT_DIRECTORY } from "./paths";
+import { assertServerPackages, PrerequisiteError } from "./prerequisites";
+
+const STOP_TIMEOUT_MS = 5000;
+
+export type LogLine = (processName: string, line: string) => void;
+
+export interface PythonCommand {
+  name: string;
+  /** The module to run with `python -m`, then its arguments. */
+  args: string[];
+  environment: Environment;
+  logLine: LogLine;
+}
+
+const runningProcesses = new Set<ChildProcess>();
+process.on("exit", () => runningProcesses.forEach((child) => child.kill()));
+
+/** Ends `child` when this process exits. */
+export function trackProcess(child: ChildProcess): void {
+  runningProcesses.add(child);
+  child.once("exit", () => runningProcesses.delete(child));
+}
+
+function spawnPython({
+  name,
+  args,
+  environment,
+  logLine,
+}: PythonCommand): ChildProcess & { stderr: Readable } {
+  assertServerPackages();
+  const child = spawn(PYTHON_PATH, ["-m", ...args], {
+    cwd: ROOT_DIRECTORY,
+    env: environment as NodeJS.ProcessEnv,
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  createInterface({ input: child.stdout }).on("line", (line) => logLine(name, line));
+  trackProcess(child);
+  return child;
+}
+
+export function startPython(command: PythonCommand): ChildProcess {
+  const child = spawnPython(command);
+  createInterface({ input: child.stderr }).on("line", (line) =>
+    command.logLine(command.name, line),
+  );
+  return child;
+}
+
+/** Runs the command to its end. A failure rejects with its standard error output. */
+export async function runPython(command: PythonCommand): Promise<void> {
+  const child = spawnPython(command);
+  const [errorOutput, [exitCode]] = await Promise.all([text(child.stderr), once(child, "close")]);
+  if (exitCode !== 0) throw new PrerequisiteError(errorOutput.trim());
+  if (errorOutput) command.logLine(command.name, errorOutput.trim());
+}
+
+export async function stopProcess(
+  child: ChildProcess,
+  signal: NodeJS.Signals = "SIGTERM",
+): Promise<void> {
+  if (!runningProcesses.has(child)) return;
+  const timer = setTimeout(() => child.kill("SIGKILL"), STOP_TIMEOUT_MS);
+  if (!child.killed) child.kill(signal);
+  await once(child, "exit");
+  clearTimeout(timer);
+}
+
+export async function exitAfterChildren(exitCode: number): Promise<never> {
+  process.exitCode ??= exitCode;
+  await Promise.all([...runningProcesses].map((child) => stopProcess(child)));
+  process.exit();
+}
