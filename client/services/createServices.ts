@@ -9,6 +9,7 @@ import type { Unsubscribe } from "@/lib/emitter";
 import { createStores, type Stores } from "@/stores";
 
 import { AuthService } from "./auth/authService";
+import { subscribeToForcedSignOuts } from "./auth/signOutAlert";
 import { TokenManager } from "./auth/tokenManager";
 import { ChargingService } from "./charging/chargingService";
 import { Deadlines } from "./deadlines";
@@ -137,6 +138,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
       ...subscribeToPush({ ...base, offers, reconciler }),
       ...subscribeToServerSync({ ...base, auth, offers, outbox, reconciler, records }),
       subscribeToCancellations(stores.job, device),
+      subscribeToForcedSignOuts(stores.auth, device),
     );
     guidance.start();
     unit.start();

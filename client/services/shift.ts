@@ -13,7 +13,7 @@ interface Dependencies {
   api: DriverApi;
   auth: AuthService;
   permissions: PermissionService;
-  stores: Pick<Stores, "auth" | "permissions" | "shift">;
+  stores: Pick<Stores, "auth" | "connection" | "permissions" | "shift">;
 }
 
 /** The server owns the shift state. No method rejects: the shift store has the outcome. */
@@ -21,7 +21,7 @@ export class ShiftService {
   constructor(private readonly dependencies: Dependencies) {}
 
   subscribeToEvents(): Unsubscribe[] {
-    const { auth, permissions, shift } = this.dependencies.stores;
+    const { auth, connection, permissions, shift } = this.dependencies.stores;
     const updateBlocker = (): void => {
       if (shift.getState().blocker) shift.setState({ blocker: this.findBlocker() });
     };
@@ -38,6 +38,10 @@ export class ShiftService {
       ),
       watchStore(auth, (state) => state.driver?.unit?.id, updateBlocker),
       watchStore(permissions, (state) => state.location, updateBlocker),
+      connection.subscribe(({ status }) => {
+        if (status === "online" && shift.getState().error?.status === null)
+          shift.setState({ error: null });
+      }),
     ];
   }
 

@@ -129,7 +129,7 @@ export class AuthService {
   }
 
   private async sendSignIn(email: string, password: string): Promise<void> {
-    const { authApi, clock, persistence, stores, tokens } = this.dependencies;
+    const { authApi, clock, persistence, stores, tokens, transport } = this.dependencies;
     const { status } = stores.auth.getState();
     if (status !== "signedOut")
       throw new Error(`signIn requires the status "signedOut", but it is "${status}"`);
@@ -146,6 +146,7 @@ export class AuthService {
     };
 
     // An offline sign-out goes first: it frees the unit, and sent later it would end the new shift.
+    transport.abortRequests();
     await tokens.endSignIn();
     const tokenPair = await authApi.signIn(email, password, getRemainingMs());
     const driver = await authApi

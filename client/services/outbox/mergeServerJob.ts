@@ -8,7 +8,6 @@ export function keepLocalMeterData({ job, entries }: JobRecord, serverJob: Job):
   if (!job?.session) return serverJob;
   const isServerCurrent =
     !entries.some(isMeterEntry) &&
-    !hasOpenSession(job) &&
     Boolean(serverJob.session?.endedAt) &&
     // A flag shows that the server has seen the signed reading and refused its signature.
     (serverJob.session?.isSigned || serverJob.isFlagged || !job.session.isSigned);
