@@ -101,7 +101,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
   const tracking = new TrackingService({ ...base, jobs });
   const guidance = new GuidanceService(base);
   const unit = new UnitService({ ...base, auth, permissions });
-  const charging = new ChargingService({ ...base, jobs, outbox, unit });
+  const charging = new ChargingService({ ...base, jobs, outbox, reconciler, unit });
 
   const subscriptions: Unsubscribe[] = [];
   let startup: Promise<void> | null = null;

@@ -15,7 +15,7 @@ export class ChargingService {
 
   /** Must run before the sign-in is restored. */
   start(): void {
-    const { device, outbox, stores, unit } = this.dependencies;
+    const { device, outbox, reconciler, stores, unit } = this.dependencies;
     this.subscriptions = [
       watchStore(
         stores.auth,
@@ -40,6 +40,12 @@ export class ChargingService {
           isConnected
             ? void this.supervisor?.reconcileEntries()
             : this.supervisor?.handleLinkLoss(),
+      ),
+      // The server issues a fresh unit token with the active job.
+      watchStore(
+        stores.charge,
+        (state) => state.startErrorCode === "token_expired" || state.startErrorCode === "no_token",
+        (needsToken) => needsToken && void reconciler.refreshJob(),
       ),
       unit.link.onEvent((event) => {
         this.supervisor?.handleUnitEvent(event);

@@ -1,5 +1,6 @@
 import type { Device } from "@/device";
 import type { Deadlines } from "@/services/deadlines";
+import type { JobReconciler } from "@/services/jobs/jobReconciler";
 import type { JobService } from "@/services/jobs/jobService";
 import type { OutboxService } from "@/services/outbox/outboxService";
 import type { Persistence } from "@/services/persistence";
@@ -12,6 +13,7 @@ export interface ChargingDependencies {
   jobs: Pick<JobService, "recordSessionStart" | "recordTelemetry" | "recordSessionEnd">;
   outbox: Pick<OutboxService, "onDelivered">;
   persistence: Persistence;
+  reconciler: Pick<JobReconciler, "refreshJob">;
   stores: Pick<Stores, "auth" | "charge" | "job" | "unit">;
   unit: Pick<UnitService, "link" | "setChargePriority">;
 }
