@@ -14,6 +14,11 @@ export function useJobRouting(): void {
   const screenName = useAppStore("job", selectJobScreenName);
   const isCancelled = useAppStore("job", (state) => state.job?.status === "cancelled");
 
+  // Shift Home goes under a new job's stack, so that it shows when the job ends.
+  useEffect(() => {
+    if (jobId) navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+  }, [navigation, jobId]);
+
   useEffect(() => {
     if (screenName !== null) navigation.navigate("Job", undefined, { pop: true });
   }, [navigation, jobId, screenName, isCancelled]);

@@ -2,6 +2,8 @@ import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
 
+import { findChromium } from "../../e2e/support/findChromium";
+
 const TILE = '<use href="#tile" />';
 const BACKGROUND = '<rect width="100" height="100" fill="url(#gradient)" />';
 
@@ -25,7 +27,7 @@ const IMAGES = [
 
 async function generateImages(): Promise<void> {
   const logo = readFileSync("assets/images/logo.svg", "utf8");
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { name, size, markup } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });
