@@ -28,11 +28,6 @@ export interface Announcement {
   timestamp: number;
 }
 
-function getSpeedMps(route: GuidedRoute, progress: RouteProgress, fix: LocationFix): number {
-  const { distanceM, durationS } = route.steps[progress.nextStepIndex - 1].maneuver;
-  return Math.max(MIN_SPEED_MPS, fix.speedMps ?? distanceM / Math.max(1, durationS));
-}
-
 function listChainedSteps(route: GuidedRoute, firstIndex: number, speedMps: number): number[] {
   const maxGapM = Math.max(MIN_SPEED_MPS * FINAL_LEAD_S, speedMps * UTTERANCE_S);
   const stepIndexes = [firstIndex];
@@ -55,9 +50,14 @@ export function findDueAnnouncement(
 ): Announcement | null {
   const { nextStepIndex, distanceToManeuverM: distanceM } = progress;
   const { timestamp } = fix;
-  const speedMps = getSpeedMps(route, progress, fix);
+  const currentStep = route.steps[nextStepIndex - 1].maneuver;
+  const roadSpeedMps = currentStep.distanceM / Math.max(1, currentStep.durationS);
+  const speedMps = Math.max(MIN_SPEED_MPS, fix.speedMps ?? roadSpeedMps);
   const leadS = distanceM / speedMps;
-  const isNearFinalStage = leadS <= FINAL_LEAD_S + UTTERANCE_S;
+  const silenceS = (timestamp - (history.at(-1)?.timestamp ?? -Infinity)) / 1000;
+  // A driver who pulls away from a turn or a stop soon reaches the road's speed.
+  const isNearFinalStage =
+    distanceM / Math.max(speedMps, roadSpeedMps) <= FINAL_LEAD_S + UTTERANCE_S;
 
   if (history.length === 0 && nextStepIndex === 1) {
     const chainedSteps = isNearFinalStage ? listChainedSteps(route, 1, speedMps) : [];
@@ -68,7 +68,8 @@ export function findDueAnnouncement(
     .filter(({ stepIndexes }) => stepIndexes.includes(nextStepIndex))
     .map(({ stage }) => stage);
   if (stages.includes("final")) return null;
-  if (leadS <= FINAL_LEAD_S) {
+  // It waits for the previous utterance to end, as long as there is still time to say it.
+  if (leadS <= (silenceS >= UTTERANCE_S ? FINAL_LEAD_S : UTTERANCE_S)) {
     return {
       stage: "final",
       stepIndexes: listChainedSteps(route, nextStepIndex, speedMps),
@@ -77,7 +78,6 @@ export function findDueAnnouncement(
     };
   }
 
-  const silenceS = (timestamp - (history.at(-1)?.timestamp ?? -Infinity)) / 1000;
   const isEarlyStageDue =
     leadS <= EARLY_LEAD_S &&
     !isNearFinalStage &&

@@ -8,7 +8,6 @@ import type { CameraMode } from "@/device/map";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
-import { runInBackground } from "@/lib/background";
 
 const BUTTON_SIZE = 52;
 
@@ -38,12 +37,7 @@ export function MapControls({ cameraMode, onCameraModeChange }: MapControlsProps
           label={isVoiceEnabled ? "Mute voice guidance" : "Unmute voice guidance"}
           color={isVoiceEnabled ? "textPrimary" : "danger"}
           size={size}
-          onPress={() =>
-            runInBackground(
-              "Saving the voice setting",
-              settings.updateSettings({ isVoiceEnabled: !isVoiceEnabled }),
-            )
-          }
+          onPress={() => settings.updateSettings({ isVoiceEnabled: !isVoiceEnabled })}
         />
         {cameraMode === "follow" ? (
           <IconButton
