@@ -20,6 +20,8 @@ export interface TokenSource {
   getAccessToken(): Promise<string>;
   /** Resolves with an access token that is newer than `rejectedToken`. */
   refreshAccessToken(rejectedToken: string): Promise<string>;
+  /** Called when the API rejects a token that was just refreshed. */
+  expireSignIn(): void;
 }
 
 function createResponseError({ status, data, headers }: AxiosResponse<unknown>): ApiError {
@@ -74,7 +76,10 @@ export class HttpTransport {
       config.headers.setAuthorization(
         BEARER_PREFIX + (await tokens.refreshAccessToken(rejectedToken)),
       );
-      return retryClient.request(config);
+      const retryResponse = await retryClient.request(config);
+      if (retryResponse.status === 401 && errorBodySchema.safeParse(retryResponse.data).success)
+        tokens.expireSignIn();
+      return retryResponse;
     });
     client.interceptors.response.use(checkResponse);
     return client;

@@ -1,4 +1,4 @@
-import type { Job, SessionEnd } from "@/api/types";
+import type { Job, SessionEnd, SessionStart } from "@/api/types";
 import type { Network } from "@/device/network";
 import { createServices, type Services } from "@/services/createServices";
 import type { Stores } from "@/stores";
@@ -143,19 +143,27 @@ export class TestApp {
     return this.getActiveJob();
   }
 
-  /** Records a session start at 50,000 Wh without the unit, and returns the session id. */
+  /**
+   * Records a session start at 50,000 Wh, and returns the session id. It takes the unit out of range,
+   * because the app ends a session that a connected unit does not know.
+   */
   async recordSessionStart(): Promise<string> {
-    const job = await this.arriveAtJob();
-    const id = this.device.createUuid();
-    await this.services.jobs.recordSessionStart({
-      id,
-      jobId: job.id,
+    const start = this.createSessionStart((await this.arriveAtJob()).id);
+    this.device.bluetooth.setInRange(false);
+    await flushPromises();
+    await this.services.jobs.recordSessionStart(start);
+    return start.id;
+  }
+
+  createSessionStart(jobId: string): SessionStart {
+    return {
+      id: this.device.createUuid(),
+      jobId,
       unitId: this.unit.unitId,
       startedAt: this.getPhoneInstant(),
       meterStartWh: METER_START_WH,
       startSoc: 20,
-    });
-    return id;
+    };
   }
 
   /** Records a whole session of exactly `energyWh` without the unit. The job's summary stays open. */
@@ -165,6 +173,7 @@ export class TestApp {
       ...this.createSessionEnd(energyWh),
       ...end,
     });
+    this.device.bluetooth.setInRange(true);
     await flushPromises();
     return this.getActiveJob();
   }

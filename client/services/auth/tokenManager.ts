@@ -89,6 +89,10 @@ export class TokenManager implements TokenSource {
     return this.currentRefresh;
   }
 
+  expireSignIn(): void {
+    this.expirations.emit();
+  }
+
   private async sendRefresh(driverId: string, refreshToken: string): Promise<string> {
     try {
       const tokenPair = await this.authApi.refreshTokens(refreshToken);
@@ -122,7 +126,7 @@ export class TokenManager implements TokenSource {
     if (driverId === null || driverId !== this.driverId)
       throw new AbortedError("No driver is signed in");
     if (this.tokens?.state === "signedIn" && this.tokens.driverId === driverId) return this.tokens;
-    this.expirations.emit();
+    this.expireSignIn();
     throw new ApiError({
       status: 401,
       code: "invalid_refresh_token",
