@@ -15,6 +15,8 @@ const METER_START_WH = 50_000;
 export interface TestAppOptions {
   /** Decides the credentials and the unit. Default: "active". */
   account?: AccountKey;
+  /** Replaces the account's credentials, for a driver who was created on the real server. */
+  credentials?: { email: string; password: string };
   /** Two apps that share a fake server also share its clock. */
   clock?: FakeClock;
   server?: FakeServer;
@@ -34,9 +36,11 @@ export class TestApp {
   services: Services;
   private account: AccountKey;
   private readonly apiUrl: string;
+  private readonly credentials: TestAppOptions["credentials"];
 
   constructor({
     account = "active",
+    credentials,
     clock = new FakeClock(),
     server,
     network,
@@ -44,6 +48,7 @@ export class TestApp {
   }: TestAppOptions = {}) {
     this.account = account;
     this.apiUrl = apiUrl;
+    this.credentials = credentials;
     this.clock = clock;
     this.server = server ?? new FakeServer(clock.createExternalClock());
     this.faults = new NetworkFaults(network ?? this.server);
@@ -87,7 +92,7 @@ export class TestApp {
 
   async signIn(account: AccountKey = this.account): Promise<void> {
     this.account = account;
-    const { email, password } = accounts.drivers[account];
+    const { email, password } = this.credentials ?? accounts.drivers[account];
     await this.services.auth.signIn(email, password);
     await flushPromises();
   }

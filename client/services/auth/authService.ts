@@ -199,7 +199,7 @@ export class AuthService {
     const reason = stores.auth.getState().pendingSignOutReason;
     // Stop must stay on screen from the Start command on, and the summary until the driver closes it.
     const isChargeOnScreen =
-      stores.charge.getState().phase === "starting" || Boolean(stores.job.getState().job?.session);
+      stores.charge.getState().phase !== "idle" || Boolean(stores.job.getState().job?.session);
     if (reason === null || isChargeOnScreen) return;
     if (reason === "not_registered" && outbox.hasPendingEntries()) return;
     await this.closeAccount(reason);
