@@ -6,15 +6,12 @@ IMPLAUSIBLE_READING = "The meter readings are impossible, so the last telemetry 
 MISSING_METER_RECORD = "The job was closed without a meter record."
 CHARGED_AFTER_END = "A charge was reported after the job had been cancelled or closed."
 UNEXPECTED_UNIT = "The charge came from a different unit than the one assigned to the job."
-CORRECTION_REPLACED = "A meter record replaced the dispatcher's correction."
+CORRECTION_REPLACED = "A signed meter record replaced the dispatcher's correction."
+LATE_TELEMETRY = "Telemetry that arrived after the approval changed the energy."
+CONFLICTING_START = "A conflicting session start was not applied: {meter_wh} Wh, session {id}."
+CONFLICTING_END = "A conflicting meter record was not applied: {meter_wh} Wh at stop."
 
 # These describe the meter record in effect, so a better record clears them.
 METER_RECORD_FLAGS = frozenset(
     {MISSING_SIGNATURE, INVALID_SIGNATURE, IMPLAUSIBLE_READING, MISSING_METER_RECORD}
 )
-
-CONFLICTING_START = (
-    "A conflicting session start was not applied: {meter_start_wh} Wh, session {id}."
-)
-CONFLICTING_END = "A conflicting meter record was not applied: {meter_stop_wh} Wh at stop."
-LATE_TELEMETRY = "Telemetry that arrived after the approval changed the energy to {energy_kwh} kWh."

@@ -20,7 +20,7 @@ from charging.pay import (
 from charging.sessions import lock_session
 from fleet.models import Driver
 from jobs.audit import flag_job, remove_flag_reasons
-from jobs.models import AuditAction, Job, JobStatus
+from jobs.models import FINAL_STATUSES, AuditAction, Job, JobStatus
 from jobs.services import move_job
 from jobs.timestamps import clamp_timestamp
 
@@ -41,7 +41,7 @@ def end_session(driver: Driver, session_id: uuid.UUID, end: SessionEnd) -> Job:
     """Store a meter record and return its job.
 
     The first record takes effect, and a signed record replaces an unsigned one. Any other record
-    is kept without effect, and flags the job if its reading differs.
+    is kept without effect, and flags the job if it contradicts the record in effect.
     """
     session = lock_session(driver, session_id)
     signature = end.meter_signature or ""
@@ -53,13 +53,24 @@ def end_session(driver: Driver, session_id: uuid.UUID, end: SessionEnd) -> Job:
         defaults={"is_signed": is_signed},
     )
 
-    if session.meter_stop_wh is None or (is_signed and not session.is_signed):
+    job = session.job
+    is_first_record = session.meter_stop_wh is None
+    if is_first_record and job.status in FINAL_STATUSES:
+        flag_job(job, flags.CHARGED_AFTER_END)
+    if is_first_record or (is_signed and not session.is_signed):
         _update_session(session, end, is_signed=is_signed)
         _update_flags(session)
         _update_job(session, end)
-    elif is_new_record and end.meter_stop_wh != session.meter_stop_wh:
-        flag_job(session.job, flags.CONFLICTING_END.format(meter_stop_wh=end.meter_stop_wh))
-    return session.job
+    elif is_new_record and _is_conflicting(session, end, is_signed=is_signed):
+        flag_job(job, flags.CONFLICTING_END.format(meter_wh=end.meter_stop_wh))
+    return job
+
+
+def _is_conflicting(session: ChargeSession, end: SessionEnd, *, is_signed: bool) -> bool:
+    if session.is_signed and not is_signed and end.end_reason == EndReason.LINK_LOST:
+        # The phone's last reading before a link loss is a lower bound of the unit's reading.
+        return end.meter_stop_wh > (session.meter_stop_wh or 0)
+    return end.meter_stop_wh != session.meter_stop_wh
 
 
 def _update_session(session: ChargeSession, end: SessionEnd, *, is_signed: bool) -> None:
@@ -109,7 +120,7 @@ def _adjust_job(session: ChargeSession) -> None:
     """Apply a meter record to a job that is past `charging`. Its status does not change."""
     job = session.job
     if session.energy_kwh != job.energy_kwh and is_job_corrected(job):
-        if get_metered_energy_kwh(session) is None:
+        if not session.is_signed or get_metered_energy_kwh(session) is None:
             return
         flag_job(job, flags.CORRECTION_REPLACED)
     record_name = "signed meter record" if session.is_signed else "meter reading"

@@ -13,7 +13,7 @@ from charging.models import ChargeSession, TelemetrySummary
 from charging.pay import adjust_job_energy, get_session_energy_kwh, is_job_corrected
 from common.errors import BadRequestError, ConflictError, NotFoundError
 from fleet.models import Driver, Unit
-from jobs.audit import flag_job
+from jobs.audit import flag_job, flag_job_once
 from jobs.models import FINAL_STATUSES, AuditAction, Job, JobStatus
 from jobs.services import clamp_job_timestamp, lock_job, move_job
 
@@ -45,10 +45,8 @@ def start_session(driver: Driver, start: SessionStart) -> Job:
         job = lock_job(start.job_id, driver=driver)
         session = ChargeSession.objects.filter(job=job).first() or _create_session(job, start)
         if (session.id, session.meter_start_wh) != (start.id, start.meter_start_wh):
-            flag_job(
-                job,
-                flags.CONFLICTING_START.format(id=start.id, meter_start_wh=start.meter_start_wh),
-            )
+            reason = flags.CONFLICTING_START.format(id=start.id, meter_wh=start.meter_start_wh)
+            flag_job_once(job, reason)
     # Raised after the commit, so that the flag is stored.
     if session.id != start.id:
         raise ConflictError("session_exists", f"Job {job.id} already has session {session.id}.")
@@ -129,4 +127,4 @@ def _apply_late_telemetry(session: ChargeSession) -> None:
         return
     adjust_job_energy(job, energy_kwh, AuditAction.METER_UPDATED, "More charging data arrived.")
     if not job.is_flagged:
-        flag_job(job, flags.LATE_TELEMETRY.format(energy_kwh=energy_kwh))
+        flag_job(job, flags.LATE_TELEMETRY)

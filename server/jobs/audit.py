@@ -36,11 +36,17 @@ def record_audit_entry(
 
 
 def flag_job(job: Job, reason: str) -> None:
-    """Hold the job for review. A `reason` is raised once, so a replay cannot undo an approval."""
-    if job.audit_entries.filter(action=AuditAction.FLAGGED, reason=reason).exists():
+    """Hold the job's pay for review. `reason` is one line of text."""
+    if reason in job.flag_reason.splitlines():
         return
     record_audit_entry(job, AuditAction.FLAGGED, reason)
     set_flag_reasons(job, [*job.flag_reason.splitlines(), reason])
+
+
+def flag_job_once(job: Job, reason: str) -> None:
+    """Flag the job unless `reason` was raised before, so that a replay cannot undo an approval."""
+    if not job.audit_entries.filter(action=AuditAction.FLAGGED, reason=reason).exists():
+        flag_job(job, reason)
 
 
 def remove_flag_reasons(job: Job, reasons: Collection[str]) -> None:

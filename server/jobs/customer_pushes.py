@@ -36,7 +36,7 @@ class CustomerMessage(NamedTuple):
 
 
 def queue_customer_push(
-    job: Job, event: StatusEvent, *, age: timedelta, is_vehicle_full: bool, has_follow_up: bool
+    job: Job, event: StatusEvent, *, age: timedelta = timedelta(0), is_vehicle_full: bool = False
 ) -> None:
     """Queue the push for `event`, if it has one, in the caller's transaction."""
     if job.status in PROGRESS_STATUSES and age > MAX_PROGRESS_AGE:
@@ -45,7 +45,7 @@ def queue_customer_push(
     eta_seconds = None
     if job.status == JobStatus.EN_ROUTE:
         eta_seconds = get_job_eta_seconds(job, origin=_get_event_location(event))
-    message = _compose_message(job, eta_seconds, is_vehicle_full, has_follow_up)
+    message = _compose_message(job, eta_seconds, is_vehicle_full)
     if message is None:
         return
 
@@ -59,10 +59,10 @@ def queue_customer_push(
         data={
             "requestId": str(job.request_id),
             "eventId": str(event.id),
-            "status": str(JobStatus.REQUESTED if has_follow_up else job.status),
+            "status": job.status,
             "etaSeconds": eta_seconds,
             "energyKwh": f"{job.energy_kwh:.3f}",
-            "cancelReason": None if has_follow_up else job.cancel_reason,
+            "cancelReason": job.cancel_reason,
         },
     )
 
@@ -74,7 +74,7 @@ def _get_event_location(event: StatusEvent) -> Coordinate | None:
 
 
 def _compose_message(
-    job: Job, eta_seconds: int | None, is_vehicle_full: bool, has_follow_up: bool
+    job: Job, eta_seconds: int | None, is_vehicle_full: bool
 ) -> CustomerMessage | None:
     vehicle = f"{job.vehicle_make} {job.vehicle_model}"
     energy = _format_energy(job.energy_kwh)
@@ -93,10 +93,10 @@ def _compose_message(
             title = "Charging stopped early"
             progress = f"after {energy}" if job.energy_kwh else "as it began"
             body = f"Sorry, charging your {vehicle} stopped {progress}."
-        case JobStatus.CANCELLED if has_follow_up:
+        case JobStatus.REQUESTED if job.root_job_id:
             event_type = "reassigning"
             title = "We're finding you another driver"
-            body = f"Your driver can't charge your {vehicle}. You keep your place in line."
+            body = f"Sorry for the wait. Your {vehicle} keeps its place in line."
         case JobStatus.CANCELLED:
             title = "Your charge was cancelled"
             text = CANCELLATION_TEXTS.get(job.cancel_reason, DEFAULT_CANCELLATION_TEXT)

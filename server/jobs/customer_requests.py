@@ -12,7 +12,14 @@ from common.errors import BadRequestError, ConflictError, NotFoundError
 from fleet.zones import find_zone
 from jobs.eta import get_job_eta_seconds
 from jobs.models import REQUEST_FIELDS, CancelReason, Job, JobStatus, StatusEvent
-from jobs.services import cancel_job, get_request_jobs, has_follow_up_job, insert_job, lock_job
+from jobs.services import (
+    cancel_job,
+    get_request_jobs,
+    has_follow_up_job,
+    insert_job,
+    lock_job,
+    write_missing_job_events,
+)
 
 
 @dataclass(frozen=True)
@@ -83,11 +90,16 @@ def get_request(api_key: ApiKey, request_id: uuid.UUID) -> CustomerRequest:
 
 @transaction.atomic
 def cancel_request(api_key: ApiKey, request_id: uuid.UUID) -> None:
-    job = lock_job(get_request(api_key, request_id).current_job.id)
-    # A driver's cancellation may have created a follow-up job while this call waited for the lock.
-    while has_follow_up_job(job):
+    cancel_job(_lock_current_job(api_key, request_id).id, CancelReason.CUSTOMER_CANCELLED)
+
+
+def _lock_current_job(api_key: ApiKey, request_id: uuid.UUID) -> Job:
+    while True:
         job = lock_job(get_request(api_key, request_id).current_job.id)
-    cancel_job(job.id, CancelReason.CUSTOMER_CANCELLED)
+        write_missing_job_events(job)
+        # A cancellation may have created a follow-up job while this call waited for the lock.
+        if not has_follow_up_job(job):
+            return job
 
 
 def _is_duplicate(job: Job) -> bool:

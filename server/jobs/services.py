@@ -74,7 +74,7 @@ def move_job(
     occurred_at = clamp_job_timestamp(job, at, age_ms)
 
     with transaction.atomic(savepoint=False):
-        _write_missing_job_events(job)
+        write_missing_job_events(job)
         job.status = status
         job.cancel_reason = cancel_reason
         _set_timestamps(job, occurred_at)
@@ -108,7 +108,7 @@ def insert_job(job: Job) -> Job:
     """Insert an unsaved, waiting job with its `requested` event."""
     job.last_event_status = JobStatus.REQUESTED
     job.save(force_insert=True)
-    job.events.create(status=JobStatus.REQUESTED)
+    queue_customer_push(job, job.events.create(status=JobStatus.REQUESTED))
     return job
 
 
@@ -140,9 +140,21 @@ def write_missing_events() -> int:
     jobs = Job.objects.filter(HAS_MISSING_EVENT).select_for_update(no_key=True, skip_locked=True)
     batch = jobs.order_by("requested_at")[:MISSING_EVENT_BATCH_SIZE]
     for job in batch:
-        _write_missing_job_events(job)
-        job.save(update_fields=["last_event_status"])
+        write_missing_job_events(job)
     return len(batch)
+
+
+def write_missing_job_events(job: Job) -> None:
+    """Bring the events of a locked job up to date with its status."""
+    last_event_status = job.last_event_status
+    if not last_event_status:
+        job.events.create(status=JobStatus.REQUESTED, at=job.requested_at)
+        job.last_event_status = JobStatus.REQUESTED
+    if job.status not in (*WAITING_STATUSES, last_event_status):
+        at = job.ended_at or timezone.now()
+        _publish_event(job, StatusEvent(job=job, status=job.status, at=at))
+    if job.last_event_status != last_event_status:
+        job.save(update_fields=["last_event_status"])
 
 
 def clamp_job_timestamp(job: Job, at: datetime, age_ms: int | None) -> datetime:
@@ -162,15 +174,6 @@ def _set_timestamps(job: Job, occurred_at: datetime) -> None:
         job.ended_at = occurred_at
 
 
-def _write_missing_job_events(job: Job) -> None:
-    if not job.last_event_status:
-        job.events.create(status=JobStatus.REQUESTED, at=job.requested_at)
-        job.last_event_status = JobStatus.REQUESTED
-    if job.status not in (*WAITING_STATUSES, job.last_event_status):
-        at = job.ended_at or timezone.now()
-        _publish_event(job, StatusEvent(job=job, status=job.status, at=at))
-
-
 def _publish_event(
     job: Job,
     event: StatusEvent,
@@ -181,15 +184,15 @@ def _publish_event(
 ) -> None:
     event.save(force_insert=True)
     job.last_event_status = event.status
-    has_follow_up = False
-    if job.status == JobStatus.CANCELLED:
-        has_follow_up = has_follow_up_job(job)
-        if not has_follow_up and (force_follow_up or _needs_automatic_follow_up(job)):
-            create_follow_up_job(job)
-            has_follow_up = True
-    queue_customer_push(
-        job, event, age=age, is_vehicle_full=is_vehicle_full, has_follow_up=has_follow_up
-    )
+    if job.status != JobStatus.CANCELLED:
+        queue_customer_push(job, event, age=age, is_vehicle_full=is_vehicle_full)
+    elif has_follow_up_job(job):
+        # Cancelled with plain SQL, and re-dispatched before the sweep.
+        return
+    elif force_follow_up or _needs_automatic_follow_up(job):
+        create_follow_up_job(job)
+    else:
+        queue_customer_push(job, event)
 
 
 def _needs_automatic_follow_up(job: Job) -> bool:

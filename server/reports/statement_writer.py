@@ -24,8 +24,7 @@ def write_next_statement() -> Statement | None:
     # Serializes writers: each must see the lines of all others, or an amount is stated twice.
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended('statements', 0))")
-    pending_statements = Statement.objects.filter(written_at__isnull=True).order_by("created_at")
-    statement = pending_statements.select_for_update().first()
+    statement = Statement.objects.filter(written_at__isnull=True).order_by("created_at").first()
     if statement is None:
         return None
 

@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 
 from charging.models import ChargeSession
-from fleet.tests.factories import get_unit_private_key
+from fleet.tests.factories import DriverFactory, get_unit_private_key
 from jobs.models import JobStatus
 from jobs.tests.factories import JobFactory
 
@@ -17,7 +17,9 @@ class ChargeSessionFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = ChargeSession
 
-    job = factory.SubFactory(JobFactory, status=JobStatus.CHARGING)
+    job = factory.SubFactory(
+        JobFactory, status=JobStatus.CHARGING, driver=factory.SubFactory(DriverFactory)
+    )
     unit = factory.SelfAttribute("job.unit")
     started_at = factory.SelfAttribute("job.accepted_at")
     meter_start_wh = METER_START_WH

@@ -6,7 +6,9 @@ from django.utils import timezone
 
 from charging.earnings import calculate_earnings
 from fleet.tests.factories import DriverFactory, ZoneFactory
-from jobs.models import WAITING_STATUSES, Job, JobStatus
+from jobs.models import ACTIVE_STATUSES, Job, JobStatus
+
+STATUSES_WITH_DRIVER = (*ACTIVE_STATUSES, JobStatus.COMPLETED, JobStatus.FAILED)
 
 
 class JobFactory(factory.django.DjangoModelFactory):
@@ -26,6 +28,8 @@ class JobFactory(factory.django.DjangoModelFactory):
     target_kwh = Decimal(20)
     energy_kwh = Decimal(0)
     ended_at = None
+    driver = None
+    status = factory.Maybe("driver", JobStatus.ACCEPTED, JobStatus.REQUESTED)
     last_event_status = factory.SelfAttribute("status")
     currency = factory.LazyAttribute(lambda job: job.zone.currency if job.zone else "")
     zone = factory.LazyAttribute(lambda job: job.driver.zone if job.driver else ZoneFactory())
@@ -45,12 +49,12 @@ class JobFactory(factory.django.DjangoModelFactory):
 
     @classmethod
     def create(cls, **fields):
-        status = fields.setdefault(
-            "status", JobStatus.ACCEPTED if fields.get("driver") else JobStatus.REQUESTED
-        )
-        if "driver" not in fields:
-            needs_driver = status not in (*WAITING_STATUSES, JobStatus.CANCELLED)
-            fields["driver"] = DriverFactory() if needs_driver else None
-        job = super().create(**fields)
-        job.refresh_from_db(fields=["ended_at", "completed_at", "cancel_reason", "energy_kwh"])
-        return job
+        """Add a driver if `status` requires one. A SubFactory must pass `driver` itself."""
+        if "driver" not in fields and fields.get("status") in STATUSES_WITH_DRIVER:
+            fields["driver"] = DriverFactory()
+        return super().create(**fields)
+
+    @factory.post_generation
+    def load_trigger_values(self, is_saved, extracted):
+        if is_saved:
+            self.refresh_from_db(fields=["ended_at", "completed_at", "cancel_reason", "energy_kwh"])

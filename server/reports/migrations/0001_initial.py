@@ -1,14 +1,16 @@
 import datetime
+import uuid
+
 import django.contrib.postgres.functions
 import django.core.validators
 import django.db.models.deletion
 import django.db.models.expressions
 import django.db.models.functions.datetime
-import fleet.validators
-import reports.models
-import uuid
 from django.conf import settings
 from django.db import migrations, models
+
+import fleet.validators
+import reports.models
 
 
 class Migration(migrations.Migration):
