@@ -24,7 +24,7 @@ def process_batch[Row](process_rows: Callable[[Sequence[Row]], None], rows: Sequ
     """Call `process_rows` atomically for all `rows`; if that fails, for each row alone."""
     if not rows:
         return
-    with isolate_failure(f"batch of {len(rows)} that starts with {rows[0]}"):
+    with isolate_failure(f"writing a batch of {len(rows)} that starts with {rows[0]}"):
         with transaction.atomic():
             process_rows(rows)
         return

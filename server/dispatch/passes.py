@@ -51,7 +51,7 @@ def find_next_deadline(after: datetime) -> datetime | None:
 
 
 def _assign_zones(jobs: QuerySet[Job]) -> None:
-    for job in jobs.filter(zone=None):
+    for job in jobs.filter(zone=None).only("lat", "lng"):
         with isolate_failure(f"assigning a zone to job {job.id}"):
             zone = find_zone(job.location)
             if zone is not None:

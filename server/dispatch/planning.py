@@ -31,6 +31,9 @@ class Assignment(NamedTuple):
     drive_seconds: int
     deliverable_kwh: Decimal | None
 
+    def __str__(self) -> str:
+        return f"the offer of job {self.job.id} to driver {self.driver.id}"
+
 
 def assign_drivers(
     jobs: Sequence[Job],

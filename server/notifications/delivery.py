@@ -69,6 +69,7 @@ def _attempt_delivery(message: PushMessage) -> None:
     if error is None:
         message.status = PushStatus.DELIVERED
         message.delivered_at = timezone.now()
+        _expire_superseded_messages(message)
     elif isinstance(error, PushRejectedError) or message.attempt_count >= MAX_ATTEMPT_COUNT:
         logger.error("Push message %s failed permanently: %s", message.message_id, error)
         message.status = PushStatus.FAILED
@@ -87,6 +88,13 @@ def _send_message(message: PushMessage) -> PushDeliveryError | None:
         logger.exception("PUSH_GATEWAY raised for push message %s", message.message_id)
         return PushDeliveryError(f"The gateway raised {type(error).__name__}.")
     return None
+
+
+def _expire_superseded_messages(message: PushMessage) -> None:
+    """Expire the failed predecessors of `message`, which a retry would deliver out of order."""
+    PushMessage.objects.filter(
+        stream=message.stream, id__lt=message.id, status=PushStatus.FAILED
+    ).update(status=PushStatus.EXPIRED)
 
 
 def _calculate_next_attempt_time(message: PushMessage) -> datetime:

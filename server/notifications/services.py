@@ -7,7 +7,7 @@ from django.utils import timezone
 from common.errors import ConflictError
 from common.tasks import enqueue_on_commit
 from notifications.models import PushMessage, PushStatus
-from notifications.tasks import deliver_stream
+from notifications.tasks import deliver_stream, sweep_push_messages
 
 
 def queue_push(
@@ -43,8 +43,11 @@ def queue_push(
 def queue_pushes(messages: Sequence[PushMessage]) -> None:
     """The bulk form of `queue_push`: one INSERT for all the unsaved `messages`."""
     PushMessage.objects.bulk_create(messages)
-    for stream in {str(message.stream) for message in messages}:
-        enqueue_on_commit(deliver_stream, stream)
+    if len(messages) == 1:
+        enqueue_on_commit(deliver_stream, messages[0].stream)
+    elif messages:
+        # One broker call, so that an unresponsive broker delays the caller by one timeout.
+        enqueue_on_commit(sweep_push_messages)
 
 
 @transaction.atomic

@@ -15,7 +15,7 @@ class OfferFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Offer
 
-    job = factory.SubFactory(JobFactory, status=JobStatus.OFFERED)
+    job = factory.SubFactory(JobFactory, status=JobStatus.OFFERED, driver=None)
     driver = factory.SubFactory(DriverFactory)
     created_at = factory.LazyFunction(timezone.now)
     expires_at = factory.LazyAttribute(lambda offer: offer.created_at + timedelta(seconds=30))

@@ -1,7 +1,8 @@
+import uuid
+
 import django.core.serializers.json
 import django.db.models.deletion
 import django.utils.timezone
-import uuid
 from django.db import migrations, models
 
 
