@@ -1,4 +1,5 @@
 import uuid
+from datetime import UTC, datetime
 from decimal import Decimal
 
 from django.conf import settings
@@ -54,6 +55,9 @@ REQUEST_FIELDS = (
 HAS_MISSING_EVENT = Q(last_event_status="") | (
     ~Q(status__in=WAITING_STATUSES) & ~Q(status=F("last_event_status"))
 )
+
+# PostgreSQL also stores values such as 'infinity', which Python cannot load.
+TIMESTAMP_RANGE = (datetime(1970, 1, 1, tzinfo=UTC), datetime(2200, 1, 1, tzinfo=UTC))
 
 IS_ASSIGNED = Q(driver__isnull=False, rate_per_kwh__isnull=False, accepted_at__isnull=False)
 
@@ -155,6 +159,10 @@ class Job(UuidModel):
             models.CheckConstraint(
                 name="job_location_in_range",
                 condition=Q(lat__range=(-90, 90), lng__range=(-180, 180)),
+            ),
+            models.CheckConstraint(
+                name="job_timestamps_in_range",
+                condition=Q(requested_at__range=TIMESTAMP_RANGE, ended_at__range=TIMESTAMP_RANGE),
             ),
             models.CheckConstraint(
                 name="job_has_target",

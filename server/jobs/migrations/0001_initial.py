@@ -1,3 +1,4 @@
+import datetime
 import uuid
 from decimal import Decimal
 
@@ -587,6 +588,28 @@ class Migration(migrations.Migration):
                     )
                 ),
                 name="status_event_status_valid",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="job",
+            constraint=models.CheckConstraint(
+                condition=models.Q(
+                    (
+                        "ended_at__range",
+                        (
+                            datetime.datetime(1970, 1, 1, 0, 0, tzinfo=datetime.UTC),
+                            datetime.datetime(2200, 1, 1, 0, 0, tzinfo=datetime.UTC),
+                        ),
+                    ),
+                    (
+                        "requested_at__range",
+                        (
+                            datetime.datetime(1970, 1, 1, 0, 0, tzinfo=datetime.UTC),
+                            datetime.datetime(2200, 1, 1, 0, 0, tzinfo=datetime.UTC),
+                        ),
+                    ),
+                ),
+                name="job_timestamps_in_range",
             ),
         ),
     ]

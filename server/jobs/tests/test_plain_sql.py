@@ -132,6 +132,8 @@ def test_waiting_job_can_be_deleted():
     [
         ("lat = 'NaN'", "job_location_in_range"),
         ("lng = 181", "job_location_in_range"),
+        ("requested_at = '-infinity'", "job_timestamps_in_range"),
+        ("status = 'cancelled', ended_at = 'infinity'", "job_timestamps_in_range"),
         ("target_kwh = NULL", "job_has_target"),
         ("target_kwh = 0", "job_target_in_range"),
         ("target_kwh = 'NaN'", "job_target_in_range"),
