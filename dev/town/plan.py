@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
+import shapely
 from scipy.interpolate import CubicSpline
-from shapely import LineString, Point, Polygon, affinity
+from shapely import LineString, Polygon, affinity
 
 type Position = tuple[float, float]
 
@@ -24,7 +25,9 @@ def create_curve(*control_points: Position) -> LineString:
 
 
 def create_ellipse(center: Position, width_m: float, height_m: float) -> Polygon:
-    return affinity.scale(Point(center).buffer(0.5), width_m, height_m)
+    """Return an ellipse whose ring is counterclockwise."""
+    angles = np.linspace(0, 2 * np.pi, 32, endpoint=False)
+    return Polygon(np.c_[np.cos(angles) * width_m / 2, np.sin(angles) * height_m / 2] + center)
 
 
 @dataclass(frozen=True)
@@ -68,8 +71,9 @@ ORCHARD_ROAD = create_curve(
 )
 # fmt: on
 
-RIVERSIDE_OFFSET_M = 150
-ROUNDABOUT = Point(760, 700).buffer(42, quad_segs=8)
+RIVERSIDE_DRIVE = LineString(shapely.get_coordinates(RIVER.offset_curve(150)))
+FERRY_ROAD = LineString(shapely.get_coordinates(RIVER.offset_curve(-150)))
+ROUNDABOUT = create_ellipse((760, 700), 84, 84)
 ISLAND = affinity.rotate(create_ellipse((480, -945), 300, 46), -8)
 LAKE = Polygon(
     create_curve((330, 1330), (430, 1290), (560, 1370), (520, 1450), (430, 1400), (330, 1330))

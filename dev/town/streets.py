@@ -31,14 +31,14 @@ class Street:
 
 def create_streets(*, is_left_hand: bool) -> list[Street]:
     """Return the streets, major ones first."""
-    clockwise_circle = LineString(plan.ROUNDABOUT.exterior)
-    circle = clockwise_circle if is_left_hand else clockwise_circle.reverse()
+    counterclockwise_circle = LineString(plan.ROUNDABOUT.exterior)
+    circle = counterclockwise_circle.reverse() if is_left_hand else counterclockwise_circle
     borders = [
         Street("Central Avenue", "primary", plan.CENTRAL_AVENUE),
         Street("Alderford Parkway", "primary", plan.RING_ROAD),
         Street("Union Boulevard", "secondary", plan.UNION_BOULEVARD),
-        Street("Riverside Drive", "secondary", plan.RIVER.offset_curve(plan.RIVERSIDE_OFFSET_M)),
-        Street("Ferry Road", "secondary", plan.RIVER.offset_curve(-plan.RIVERSIDE_OFFSET_M)),
+        Street("Riverside Drive", "secondary", plan.RIVERSIDE_DRIVE),
+        Street("Ferry Road", "secondary", plan.FERRY_ROAD),
     ]
     streets = [
         Street("Founders Circle", "secondary", circle, is_roundabout=True),
@@ -59,7 +59,7 @@ def create_streets(*, is_left_hand: bool) -> list[Street]:
 
 def create_faces(lines: Sequence[LineString]) -> list[BaseGeometry]:
     """Return the polygons that `lines` enclose."""
-    return list(shapely.polygonize(shapely.get_parts(shapely.union_all(lines))).geoms)
+    return list(shapely.get_parts(shapely.polygonize([shapely.union_all(lines)])))
 
 
 def _create_grid(

@@ -43,6 +43,8 @@ def write_engine_config(config_path: Path, tile_archive: Path, tile_directory: s
     )
     # The default picks timedistancematrix for few locations, whose times differ from the routes'.
     config["thor"]["source_to_target_algorithm"] = "costmatrix"
+    # Like a route, a matrix then retries with destination-only roads if it finds no other path.
+    config["thor"]["costmatrix"]["allow_second_pass"] = True
     config_path.write_text(json.dumps(config))
 
 

@@ -34,12 +34,14 @@ def _copy_with_left_hand_traffic(source_path: Path, output_path: Path) -> None:
     with osmium.SimpleWriter(output_path) as writer:
         highways = (
             osmium.FileProcessor(osmium.io.File(str(source_path), "pbf"))
-            .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
             .with_filter(osmium.filter.KeyFilter("highway"))
             .handler_for_filtered(writer)
         )
-        for way in highways:
-            writer.add_way(way.replace(tags={"driving_side": "left", **dict(way.tags)}))
+        for entity in highways:
+            if isinstance(entity, osmium.osm.Way):
+                writer.add_way(entity.replace(tags={"driving_side": "left", **dict(entity.tags)}))
+            else:
+                writer.add(entity)
 
 
 def _run_tool(name: str, *arguments: str | Path) -> None:
