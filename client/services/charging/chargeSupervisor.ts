@@ -191,6 +191,9 @@ export class ChargeSupervisor {
 
   private async expireEntry(entry: LedgerEntry, deadline: number): Promise<void> {
     if (entry.reconnectDeadline !== deadline || !this.ledger.entries.includes(entry)) return;
+    // The link may fail in one direction only, and then the unit has not stopped by itself.
+    this.ledger.updateEntry(entry, { isStopRequested: true });
+    void this.reconcileEntries();
     if (entry.start) return this.recorder.recordUnsignedEnd(entry, "link_lost");
     this.reportMissingResponse(entry);
     this.ledger.updateEntry(entry, { stage: "unconfirmed", reconnectDeadline: null });

@@ -81,6 +81,7 @@ export class SessionRecorder {
   ): Promise<void> {
     const { device, stores } = this.dependencies;
     if (!entry.start) return;
+    this.ledger.getLog(entry).saveSamples();
     await this.recordSummaries(entry, true);
     await this.getJobService().recordSessionEnd(entry.jobId, entry.sessionId, {
       endedAt: new Date(entry.start.startedAt + reading.elapsedMs).toISOString(),
