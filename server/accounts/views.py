@@ -32,7 +32,7 @@ class RefreshView(PublicView):
         operation_id="refreshTokens", request=RefreshTokenSerializer, responses=TokenPairSerializer
     )
     def post(self, request: Request) -> Response:
-        """Exchange a refresh token for a new pair. It can be retried until its successor is used."""
+        """Exchange a refresh token for a new pair. Retries work until its successor is used."""
         data = validate_input(RefreshTokenSerializer, request.data)
         return Response(TokenPairSerializer(rotate_refresh_token(data["refresh_token"])).data)
 

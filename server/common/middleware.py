@@ -16,6 +16,8 @@ class RequestValidationMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
+        # Django accepts any codec name as a charset, including ones that cannot decode text.
+        request.encoding = "utf-8"
         content_length = str(request.META.get("CONTENT_LENGTH", ""))
         if content_length.isdecimal() and float(content_length) > MAX_REQUEST_BYTES:
             return render_error(request, RequestTooLargeError(MAX_REQUEST_BYTES))
@@ -28,7 +30,7 @@ class RequestValidationMiddleware:
 def _has_null_character(request: HttpRequest) -> bool:
     # The API's bodies are left unread for its own parser and serializers.
     form_data = request.POST if request.path.startswith("/admin/") else QueryDict()
-    parameters = [*request.GET.lists(), *form_data.lists()]
-    return "\0" in request.path or any(
-        "\0" in text for name, values in parameters for text in (name, *values)
-    )
+    texts = [request.path, *request.COOKIES.values()]
+    for name, values in (*request.GET.lists(), *form_data.lists()):
+        texts += [name, *values]
+    return any("\0" in text for text in texts)

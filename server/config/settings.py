@@ -223,7 +223,7 @@ CELERY_BROKER_URL = env.str("CELERY_BROKER_URL", default="filesystem://")
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     "max_retries": 0,
     "socket_connect_timeout": 0.5,
-    "socket_timeout": 2,
+    "socket_timeout": 0.5,
 }
 if CELERY_BROKER_URL == "filesystem://":
     queue_directory = DATA_DIRECTORY / "celery" / "queue"

@@ -9,24 +9,24 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from accounts.api import get_credential
-from accounts.models import SignIn, User
-from accounts.tokens import InvalidAccessTokenError, decode_access_token, get_valid_sign_ins
+from accounts.tokens import authenticate_access_token, decode_access_token
 from fleet.errors import NotRegisteredError
 from fleet.models import Driver
 
 
 class DriverAuthentication(BaseAuthentication):
-    """Resolves a bearer token to its sign-in, user and driver in one query."""
+    """Resolves the bearer token of a valid sign-in to its driver in one query."""
 
-    def authenticate(self, request: Request) -> tuple[User, Driver]:
-        identity = decode_access_token(get_credential(request, "Bearer"))
-        sign_ins = get_valid_sign_ins().select_related("user__driver")
+    def authenticate(self, request: Request) -> tuple[None, Driver]:
+        token = get_credential(request, "Bearer")
         try:
-            user = sign_ins.get(id=identity.sign_in_id).user
-            return user, user.driver
-        except SignIn.DoesNotExist as error:
-            raise InvalidAccessTokenError from error
+            return None, Driver.objects.get(
+                user__sign_ins=decode_access_token(token).sign_in_id,
+                user__sign_ins__revoked_at=None,
+                user__is_active=True,
+            )
         except Driver.DoesNotExist as error:
+            authenticate_access_token(token)  # Raises 401 if the sign-in is the cause.
             raise NotRegisteredError from error
 
 

@@ -1,3 +1,4 @@
+import logging
 from functools import cached_property
 
 import shapely
@@ -9,6 +10,11 @@ from shapely.geometry import shape
 from common.geo import Coordinate
 from common.models import UuidModel
 from fleet import validators
+
+logger = logging.getLogger(__name__)
+
+# PostgreSQL orders NaN above every number, so only an upper bound excludes it.
+DECIMAL_UPPER_BOUND = 1_000_000
 
 
 class Zone(UuidModel):
@@ -45,8 +51,15 @@ class Zone(UuidModel):
 
     @cached_property
     def geometry(self) -> shapely.Geometry:
-        """The polygon, prepared for repeated point queries. x is longitude and y is latitude."""
-        geometry = shape(self.polygon)
+        """The polygon, prepared for repeated point queries. x is longitude and y is latitude.
+
+        A malformed polygon, written with plain SQL, is empty, so it affects no other zone.
+        """
+        try:
+            geometry = shape(self.polygon)
+        except (ValueError, TypeError, LookupError, shapely.errors.ShapelyError) as error:
+            logger.error("Zone %s has a malformed polygon: %s", self.id, error)
+            return shapely.Polygon()
         shapely.prepare(geometry)
         return geometry
 
@@ -66,7 +79,7 @@ class Unit(models.Model):
     class Meta:
         constraints = [
             models.CheckConstraint(
-                condition=Q(capacity_kwh__gt=0),
+                condition=Q(capacity_kwh__gt=0, capacity_kwh__lt=DECIMAL_UPPER_BOUND),
                 name="unit_capacity_is_positive",
                 violation_error_message="The capacity must be more than 0 kWh.",
             ),
@@ -110,7 +123,7 @@ class Driver(UuidModel):
                 condition=Q(status__in=DriverStatus.values), name="driver_status_is_known"
             ),
             models.CheckConstraint(
-                condition=Q(rate_per_kwh__gte=0),
+                condition=Q(rate_per_kwh__gte=0, rate_per_kwh__lt=DECIMAL_UPPER_BOUND),
                 name="driver_rate_is_not_negative",
                 violation_error_message="The rate cannot be negative.",
             ),

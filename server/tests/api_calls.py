@@ -45,7 +45,7 @@ def create_calls(api_key):
         | _create_driver_calls(job.driver)
         | _create_request_calls(OfferFactory(job=JobFactory(status="offered", api_key=api_key)))
         | _create_job_calls(job)
-        | _create_session_calls(ChargeSessionFactory())
+        | _create_session_calls(ChargeSessionFactory(job=JobFactory(status="charging")))
     )
 
 

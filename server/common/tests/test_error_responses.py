@@ -3,6 +3,7 @@ from unittest.mock import patch
 import pytest
 from django.db import OperationalError
 
+from common.middleware import MAX_REQUEST_BYTES
 from common.parsers import MAX_BODY_BYTES
 
 MALFORMED_BODIES = {
@@ -59,6 +60,30 @@ def test_unknown_path(api_client, path):
 @pytest.mark.parametrize("path", ["/admin/%00", "/admin/?q=%00", "/static/%00"])
 def test_null_character_in_url(api_client, path):
     assert get_error(api_client.get(path)) == (400, "invalid_request")
+
+
+def test_null_character_in_admin_form(client):
+    response = client.post("/admin/login/", {"next": "\0"})
+
+    assert get_error(response) == (400, "invalid_request")
+
+
+def test_null_character_in_cookie(api_client):
+    response = api_client.get("/admin/", headers={"Cookie": r'sessionid="aaaaaaaaaa\000"'})
+
+    assert get_error(response) == (400, "invalid_request")
+
+
+def test_charset_that_is_not_a_text_encoding_is_ignored(api_client):
+    response = api_client.get("/me?a=b", CONTENT_TYPE="application/json; charset=rot13")
+
+    assert get_error(response) == (401, "not_authenticated")
+
+
+def test_oversized_admin_form(client):
+    response = client.post("/admin/login/", {"next": "a" * MAX_REQUEST_BYTES})
+
+    assert get_error(response) == (413, "request_too_large")
 
 
 def test_unknown_host(api_client):

@@ -23,3 +23,14 @@ def test_broker_failure_is_logged_and_not_raised(db, django_capture_on_commit_ca
         enqueue_on_commit(send_pending_mail)
 
     assert "Could not enqueue task accounts.tasks.send_pending_mail: refused" in caplog.text
+
+
+def test_broker_is_skipped_after_a_failure(db, django_capture_on_commit_callbacks):
+    with (
+        patch.object(send_pending_mail, "apply_async", side_effect=OperationalError) as apply_async,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        enqueue_on_commit(send_pending_mail)
+        enqueue_on_commit(send_pending_mail)
+
+    apply_async.assert_called_once()

@@ -61,7 +61,7 @@ class Migration(migrations.Migration):
             options={
                 "constraints": [
                     models.CheckConstraint(
-                        condition=models.Q(("capacity_kwh__gt", 0)),
+                        condition=models.Q(("capacity_kwh__gt", 0), ("capacity_kwh__lt", 1000000)),
                         name="unit_capacity_is_positive",
                         violation_error_message="The capacity must be more than 0 kWh.",
                     ),
@@ -213,7 +213,7 @@ class Migration(migrations.Migration):
                         name="driver_status_is_known",
                     ),
                     models.CheckConstraint(
-                        condition=models.Q(("rate_per_kwh__gte", 0)),
+                        condition=models.Q(("rate_per_kwh__gte", 0), ("rate_per_kwh__lt", 1000000)),
                         name="driver_rate_is_not_negative",
                         violation_error_message="The rate cannot be negative.",
                     ),

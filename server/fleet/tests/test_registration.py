@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 from django.core.exceptions import ValidationError
+from django.db import IntegrityError, connection
 
 from accounts.models import MailKind, PendingMail
 from accounts.tests.factories import UserFactory
@@ -67,3 +68,12 @@ def test_model_validation_names_only_the_invalid_field(factory, field, value):
         factory.build(**{field: value}).full_clean()
 
     assert list(error.value.message_dict) == [field]
+
+
+@pytest.mark.parametrize(
+    "statement",
+    ["UPDATE fleet_unit SET capacity_kwh = 'NaN'", "UPDATE fleet_driver SET rate_per_kwh = 'NaN'"],
+)
+def test_database_refuses_nan(driver, statement):
+    with pytest.raises(IntegrityError), connection.cursor() as cursor:
+        cursor.execute(statement)

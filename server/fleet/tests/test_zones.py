@@ -42,3 +42,11 @@ def test_find_zone_returns_none_outside_every_zone(db):
 def test_database_refuses_a_geometry_that_is_not_a_polygon(db):
     with pytest.raises(IntegrityError):
         ZoneFactory(polygon={"type": "Point", "coordinates": [0, 0]})
+
+
+@pytest.mark.parametrize("ring", [[[0, 0]], [[]], [["a", None]] * 4])
+def test_malformed_polygon_does_not_affect_other_zones(db, ring):
+    ZoneFactory(name="Malformed", polygon={"type": "Polygon", "coordinates": [ring]})
+    valid_zone = ZoneFactory()
+
+    assert find_zone(ZONE_CENTER) == valid_zone
