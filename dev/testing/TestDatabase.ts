@@ -71,6 +71,8 @@ export class TestDatabase {
   /** Ends every shift and open job, so that one test's drivers and requests never meet the next one's. */
   async resetFleet(): Promise<void> {
     await this.runQuery("UPDATE fleet_driver SET on_shift = false WHERE on_shift");
+    await this.runQuery("UPDATE jobs_job SET status = 'completed' WHERE status = 'charged'");
+    await this.runQuery("UPDATE jobs_job SET status = 'failed' WHERE status = 'charging'");
     await this.runQuery(
       `UPDATE jobs_job SET status = 'cancelled', cancel_reason = 'dispatcher_cancelled' WHERE ended_at IS NULL`,
     );
