@@ -14,6 +14,7 @@ import { TokenManager } from "./auth/tokenManager";
 import { ChargingService } from "./charging/chargingService";
 import { Deadlines } from "./deadlines";
 import { GuidanceService } from "./guidance";
+import { HistoryService } from "./history/historyService";
 import { subscribeToCancellations } from "./jobs/cancellationAlert";
 import { JobReconciler } from "./jobs/jobReconciler";
 import { JobService } from "./jobs/jobService";
@@ -41,6 +42,7 @@ export interface Services {
   deadlines: Deadlines;
   device: Device;
   guidance: GuidanceService;
+  history: HistoryService;
   jobs: JobService;
   offers: OfferService;
   outbox: OutboxService;
@@ -100,6 +102,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
   const shift = new ShiftService({ ...base, auth, permissions });
   const tracking = new TrackingService({ ...base, jobs });
   const guidance = new GuidanceService(base);
+  const history = new HistoryService({ ...base, queryClient });
   const unit = new UnitService({ ...base, auth, permissions });
   const charging = new ChargingService({ ...base, jobs, outbox, reconciler, unit });
 
@@ -135,6 +138,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
       ...reconciler.subscribeToEvents(),
       ...offers.subscribeToEvents(),
       ...tracking.subscribeToEvents(),
+      ...history.subscribeToEvents(),
       ...subscribeToPush({ ...base, offers, reconciler }),
       ...subscribeToServerSync({ ...base, auth, offers, outbox, reconciler, records }),
       subscribeToCancellations(stores.job, device),
@@ -166,6 +170,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
     deadlines,
     device,
     guidance,
+    history,
     jobs,
     offers,
     outbox,

@@ -2,6 +2,7 @@ import { createAuthStore, type AuthStore } from "./authStore";
 import { createChargeStore, type ChargeStore } from "./chargeStore";
 import { createConnectionStore, type ConnectionStore } from "./connectionStore";
 import { createGuidanceStore, type GuidanceStore } from "./guidanceStore";
+import { createHistoryStore, type HistoryStore } from "./historyStore";
 import { createJobStore, type JobStore } from "./jobStore";
 import { createLocationStore, type LocationStore } from "./locationStore";
 import { createOfferStore, type OfferStore } from "./offerStore";
@@ -16,6 +17,7 @@ export interface Stores {
   charge: ChargeStore;
   connection: ConnectionStore;
   guidance: GuidanceStore;
+  history: HistoryStore;
   job: JobStore;
   location: LocationStore;
   offer: OfferStore;
@@ -32,6 +34,7 @@ export function createStores(): Stores {
     charge: createChargeStore(),
     connection: createConnectionStore(),
     guidance: createGuidanceStore(),
+    history: createHistoryStore(),
     job: createJobStore(),
     location: createLocationStore(),
     offer: createOfferStore(),

@@ -11,38 +11,39 @@ import { UnitCard } from "@/components/UnitCard";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { usePeriodTotals } from "@/hooks/usePeriodTotals";
 import { useServices } from "@/hooks/useServices";
-import { useTodayTotals } from "@/hooks/useTodayTotals";
 import { getErrorMessage } from "@/lib/errorMessages";
 import { getFirstName, getGreeting } from "@/lib/greeting";
 
 import { ActiveJobCard } from "./ActiveJobCard";
 import { BlockerNotices } from "./BlockerNotices";
+import { LatestJobs } from "./LatestJobs";
 import { NotificationsNotice } from "./NotificationsNotice";
 import { ShiftCard } from "./ShiftCard";
 import { TodayTiles } from "./TodayTiles";
 
 export function ShiftHomeScreen(): ReactElement | null {
-  const { queryClient } = useServices();
+  const { history } = useServices();
   const driver = useAppStore("auth", (state) => state.driver);
   const shiftError = useAppStore("shift", (state) => state.error);
   const isOffline = useAppStore("connection", (state) => state.status === "offline");
-  const totals = useTodayTotals();
-  const refresh = useAsyncAction(() => queryClient.refetchQueries({ type: "active" }));
+  const today = usePeriodTotals();
+  const refresh = useAsyncAction(() => history.refreshHistory());
   if (driver === null) return null;
 
-  const isLoading = totals.data === undefined && !totals.isError;
+  const isLoading = today.totals === undefined && today.error === null;
   return (
     <Screen
       header={<GreetingHeader driver={driver} />}
       onRefresh={refresh.runAction}
       isRefreshing={refresh.isPending}
     >
-      <ShiftCard totals={totals.data} isLoading={isLoading} />
+      <ShiftCard totals={today.totals} isLoading={isLoading} />
       <ErrorNotice message={shiftError && getErrorMessage(shiftError)} />
       <ActiveJobCard />
       <BlockerNotices zone={driver.zone} />
-      {totals.isError && !isOffline && (
+      {today.error && !isOffline && (
         <Notice
           tone="danger"
           title="Today's totals didn't load"
@@ -50,10 +51,11 @@ export function ShiftHomeScreen(): ReactElement | null {
           action={{ label: "Try again", onPress: refresh.runAction, isPending: refresh.isPending }}
         />
       )}
-      <TodayTiles totals={totals.data} isLoading={isLoading} />
+      <TodayTiles totals={today.totals} isLoading={isLoading} />
       <NotificationsNotice />
       <SectionLabel title="Charging unit" />
       <UnitCard unit={driver.unit} />
+      <LatestJobs {...today} />
     </Screen>
   );
 }

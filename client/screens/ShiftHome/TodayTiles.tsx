@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Metrics } from "@/api/types";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
@@ -10,9 +9,10 @@ import { Skeleton } from "@/components/Skeleton";
 import { spacing } from "@/constants/layout";
 import type { Tone } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import type { Totals } from "@/lib/history/totals";
 
 export interface TotalsProps {
-  totals: Metrics | undefined;
+  totals: Totals | undefined;
   isLoading: boolean;
 }
 
