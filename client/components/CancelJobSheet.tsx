@@ -67,7 +67,7 @@ function ReasonSheet({ onClose }: Pick<CancelJobSheetProps, "onClose">): ReactEl
         </>
       }
     >
-      <AppText color="textMuted">We&apos;ll let the customer and dispatch know.</AppText>
+      <AppText color="textMuted">Tell dispatch what happened.</AppText>
       <RadioList
         label="Reason for cancelling"
         options={REASON_OPTIONS}

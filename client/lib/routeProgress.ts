@@ -101,23 +101,27 @@ function getMatchCost(previous: RoutePosition, candidate: RoutePosition, fix: Lo
   );
 }
 
+/** `match` is null if no segment is within OFF_ROUTE_DISTANCE_M of `fix`. */
 function findBestMatch(
   route: GuidedRoute,
   previous: RoutePosition,
   fix: LocationFix,
-): RoutePosition | null {
-  let bestMatch: RoutePosition | null = null;
-  let bestCost = Infinity;
+): { match: RoutePosition | null; minOffsetM: number } {
+  let match: RoutePosition | null = null;
+  let minCost = Infinity;
+  let minOffsetM = getDistanceM(fix, previous.point);
   for (const segmentIndex of findNearbySegments(route.grid, fix)) {
     const candidate = projectOntoSegment(route, segmentIndex, fix);
-    if (getDistanceM(fix, candidate.point) > OFF_ROUTE_DISTANCE_M) continue;
+    const offsetM = getDistanceM(fix, candidate.point);
+    minOffsetM = Math.min(minOffsetM, offsetM);
+    if (offsetM > OFF_ROUTE_DISTANCE_M) continue;
     const cost = getMatchCost(previous, candidate, fix);
-    if (cost < bestCost) {
-      bestMatch = candidate;
-      bestCost = cost;
+    if (cost < minCost) {
+      match = candidate;
+      minCost = cost;
     }
   }
-  return bestMatch;
+  return { match, minOffsetM };
 }
 
 /** Returns the progress of a driver who is `travelledM` along `route`. */
@@ -136,15 +140,14 @@ export function advanceProgress(
   previous: RouteProgress,
   fix: LocationFix,
 ): RouteProgress {
-  const match = findBestMatch(route, previous, fix);
-  const distanceFromPreviousM = getDistanceM(fix, previous.point);
-  if (match === null) return { ...previous, offsetM: distanceFromPreviousM };
+  const { match, minOffsetM } = findBestMatch(route, previous, fix);
+  if (match === null) return { ...previous, offsetM: minOffsetM };
 
   const offsetM = getDistanceM(fix, match.point);
   const backwardM = previous.travelledM - match.travelledM;
   // A driver who has turned round is leaving the rest of the route, although the fix lies on it.
   if (backwardM > 0 && getHeadingError(fix, match) > WRONG_WAY_ANGLE) {
-    return { ...previous, offsetM: distanceFromPreviousM };
+    return { ...previous, offsetM: getDistanceM(fix, previous.point) };
   }
   // A short step backward is GPS noise. A longer one is a driver who rejoined the route earlier on.
   if (backwardM > 0 && backwardM <= OFF_ROUTE_DISTANCE_M) {

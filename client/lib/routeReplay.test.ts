@@ -15,7 +15,7 @@ const FULL_CIRCLE = Array.from({ length: 15 }, (_, index) => {
 });
 
 const ROUTES = {
-  // Responses of GET /route on the generated town.
+  // Computed by the server on the generated town.
   ...townRoutes,
   doubledBack: createRoute([
     { type: "depart", streetName: "Mill Street", path: [[0, 600]] },

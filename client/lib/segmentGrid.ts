@@ -1,12 +1,11 @@
 import { convertToRadians, type Coordinate, EARTH_RADIUS_M, interpolateCoordinate } from "./geo";
 import type { MeasuredLine } from "./polyline";
 
-const CELL_SIZE_M = 100;
-const SAMPLE_SPACING_M = 20;
-const CELL_HEIGHT_DEGREES = CELL_SIZE_M / (EARTH_RADIUS_M * convertToRadians(1));
-
 /** `findNearbySegments` returns at least every segment within this distance. */
-export const SEARCH_RADIUS_M = CELL_SIZE_M - SAMPLE_SPACING_M;
+const SEARCH_RADIUS_M = 150;
+const SAMPLE_SPACING_M = 25;
+const CELL_SIZE_M = SEARCH_RADIUS_M + SAMPLE_SPACING_M;
+const CELL_HEIGHT_DEGREES = CELL_SIZE_M / (EARTH_RADIUS_M * convertToRadians(1));
 
 /** A spatial hash from grid cells to the indexes of the segments that pass through them. */
 export interface SegmentGrid {

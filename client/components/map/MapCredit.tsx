@@ -12,7 +12,7 @@ export const MapCredit = memo(function MapCredit({ bottom }: { bottom: number })
       allowFontScaling={false}
       style={[styles.credit, { bottom: bottom + 6, color: map.label, backgroundColor: map.land }]}
     >
-      © OpenStreetMap contributors
+      © OpenStreetMap
     </Text>
   );
 });

@@ -4,8 +4,8 @@ import Svg from "react-native-svg";
 
 import { type Bounds, getZoomScale, type Point } from "@/lib/map/projection";
 
-/** Android backs each Svg with a bitmap. Two pixels a point keep a full scene near 25 MB on any phone. */
-const MAX_PIXEL_RATIO = 2;
+/** Android backs each Svg with a bitmap. This limit keeps one at 26 MB, whatever the screen. */
+const MAX_BITMAP_SIDE_PX = 2560;
 
 interface SceneCanvasProps {
   bounds: Bounds;
@@ -24,7 +24,9 @@ export function SceneCanvas({
   children,
 }: SceneCanvasProps): ReactElement {
   const scale = getZoomScale(zoom);
-  const resolution = Math.min(1, MAX_PIXEL_RATIO / PixelRatio.get());
+  const longerSidePx =
+    Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) * scale * PixelRatio.get();
+  const resolution = Math.min(1, MAX_BITMAP_SIDE_PX / longerSidePx);
   const width = Math.ceil((bounds.right - bounds.left) * scale * resolution);
   const height = Math.ceil((bounds.bottom - bounds.top) * scale * resolution);
   const transform = [

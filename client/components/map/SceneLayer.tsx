@@ -16,6 +16,7 @@ import { getPathTransform, SceneCanvas } from "./SceneCanvas";
 import { useMapTiles } from "./useMapTiles";
 
 // Screen points at FOLLOW_ZOOM.
+const ALLEY_WIDTH = 4;
 const MINOR_STREET_WIDTH = 11;
 const MAJOR_STREET_WIDTH = 19;
 
@@ -53,6 +54,9 @@ const Features = memo(function Features({
       </G>
       <G fill={map.water} stroke={map.water} strokeWidth={seamWidth}>
         {renderPaths("water")}
+      </G>
+      <G fill="none" stroke={map.minorRoad} strokeWidth={getStreetWidth(ALLEY_WIDTH, zoom)}>
+        {renderPaths("alleys")}
       </G>
       <G fill="none" stroke={map.minorRoad} strokeWidth={getStreetWidth(MINOR_STREET_WIDTH, zoom)}>
         {renderPaths("minorStreets")}

@@ -5,6 +5,7 @@ import { type Coordinate, getDistanceM } from "@/lib/geo";
 import { sliceLine } from "@/lib/polyline";
 
 const SECTION_LENGTH_M = 250;
+const OVERVIEW_STEP_M = 50;
 /** A vehicle further than this from the end of the route is joined to it by a dashed line. */
 const MIN_CONNECTOR_LENGTH_M = 12;
 const NO_COORDINATES: Coordinate[] = [];
@@ -15,7 +16,7 @@ export interface MapLines {
   /** The rest of the route. */
   farRoute: Coordinate[];
   dashedLine: Coordinate[];
-  /** What the overview fits. It changes once a section, not with every fix. */
+  /** What the overview fits. It follows the driver in steps of OVERVIEW_STEP_M, not with every fix. */
   overview: Coordinate[];
 }
 
@@ -37,12 +38,11 @@ export function useMapLines({
     setTrail({ route, fromM: isContinuous ? trail.toM : travelledM, toM: travelledM });
   }
   const [overviewOrigin, setOverviewOrigin] = useState<Coordinate | null>(driver);
-  if (
-    driver !== null &&
-    (overviewOrigin === null || getDistanceM(overviewOrigin, driver) > SECTION_LENGTH_M)
-  ) {
-    setOverviewOrigin(driver);
-  }
+  const isOriginOutdated =
+    driver === null || overviewOrigin === null
+      ? driver !== overviewOrigin
+      : getDistanceM(overviewOrigin, driver) > OVERVIEW_STEP_M;
+  if (isOriginOutdated) setOverviewOrigin(driver);
 
   const sectionEndM = (Math.floor(travelledM / SECTION_LENGTH_M) + 1) * SECTION_LENGTH_M;
   const nearRoute = useMemo(

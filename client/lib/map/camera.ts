@@ -13,8 +13,9 @@ export const FOLLOW_ZOOM = 16.5;
 /** Fixes arrive once a second, so moves of this length join into continuous motion. */
 export const FOLLOW_DURATION_MS = 1000;
 export const MODE_CHANGE_DURATION_MS = 450;
-/** Keeps the markers at the ends of the route inside the visible area. */
-export const OVERVIEW_PADDING = 44;
+
+/** Keeps the markers inside the visible area, and clear of the buttons at its sides. */
+const OVERVIEW_PADDING = { x: 84, y: 44 };
 
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 18;
@@ -102,8 +103,8 @@ export function getOverviewCamera(coordinates: readonly Coordinate[], viewport: 
   const { left, top, right, bottom } = getBounds(coordinates.map(projectCoordinate));
   const visibleHeight = getVisibleHeight(viewport);
   const scale = Math.min(
-    (viewport.width - 3 * OVERVIEW_PADDING) / (right - left),
-    Math.max(visibleHeight - 2 * OVERVIEW_PADDING, visibleHeight / 2, 1) / (bottom - top),
+    (viewport.width - 2 * OVERVIEW_PADDING.x) / (right - left),
+    Math.max(visibleHeight - 2 * OVERVIEW_PADDING.y, visibleHeight / 2, 1) / (bottom - top),
   );
   const zoom = Math.min(FOLLOW_ZOOM, Math.max(MIN_ZOOM, getZoomForScale(scale)));
   const centred = { x: (left + right) / 2, y: (top + bottom) / 2, zoom, bearing: 0 };

@@ -1,11 +1,12 @@
 import { getTurnAngle } from "../heading";
+import { abbreviateStreetName } from "../streetNames";
 import { getZoomScale, isInsideBounds, type Point } from "./projection";
 import type { Scene } from "./scene";
 
 export const LABEL_FONT_SIZE = 12;
 
 const CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.55;
-const MIN_MAJOR_LABEL_ZOOM = 14;
+const MIN_MAJOR_LABEL_ZOOM = 14.5;
 const MIN_MINOR_LABEL_ZOOM = 15.5;
 const MAX_LABEL_COUNT = 60;
 /** A run ends where the street bends by more than this many degrees. */
@@ -14,20 +15,6 @@ const MAX_RUN_BEND = 9;
 const CANDIDATE_SPACING = 60;
 const REPEAT_DISTANCE = 280;
 const COLLISION_CELL_SIZE = 12;
-
-const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
-  ["Street", "St"],
-  ["Avenue", "Ave"],
-  ["Boulevard", "Blvd"],
-  ["Road", "Rd"],
-  ["Drive", "Dr"],
-  ["Place", "Pl"],
-  ["Parkway", "Pkwy"],
-  ["Northwest", "NW"],
-  ["Northeast", "NE"],
-  ["Southwest", "SW"],
-  ["Southeast", "SE"],
-]);
 
 /** A nearly straight part of a named street, in world units. */
 export interface StreetRun {
@@ -53,14 +40,6 @@ function getLength(start: Point, end: Point): number {
 
 function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
-}
-
-/** Shortens "U Street Northwest" to "U St NW". The first word is the name itself and stays whole. */
-function abbreviateStreetName(name: string): string {
-  return name
-    .split(" ")
-    .map((word, index) => (index === 0 ? word : (ABBREVIATIONS.get(word) ?? word)))
-    .join(" ");
 }
 
 export function findStraightRuns(

@@ -1,5 +1,5 @@
 import type { BoundingBox } from "@/api/driverApi";
-import type { MapFeatures } from "@/api/types";
+import type { MapFeatures, MapStreet } from "@/api/types";
 
 import { decodePolyline } from "../polyline";
 import { findStraightRuns, type StreetRun } from "./labels";
@@ -22,7 +22,7 @@ export interface TileId {
   row: number;
 }
 
-export type TileLayer = "parks" | "water" | "minorStreets" | "majorStreets";
+export type TileLayer = "parks" | "water" | "alleys" | "minorStreets" | "majorStreets";
 
 export interface MapTile {
   key: string;
@@ -84,15 +84,21 @@ function buildAreaPath(areas: MapFeatures["water"], origin: Point): string {
   return rings.map((ring) => `${buildPathData(ring, origin)}Z`).join("");
 }
 
+/** A minor street without a name is an alley, a driveway or a parking aisle. */
+function getStreetLayer({ kind, name }: MapStreet): TileLayer {
+  if (kind === "major") return "majorStreets";
+  return name === "" ? "alleys" : "minorStreets";
+}
+
 export function prepareTile(tile: TileId, features: MapFeatures): MapTile {
   const origin = getTileOrigin(tile);
   const streets = features.streets.map((street) => ({
     ...street,
     points: projectPolyline(street.polyline),
   }));
-  const buildStreetPath = (kind: "major" | "minor") =>
+  const buildStreetPath = (layer: TileLayer) =>
     streets
-      .filter((street) => street.kind === kind)
+      .filter((street) => getStreetLayer(street) === layer)
       .map(({ points }) => buildPathData(points, origin))
       .join("");
 
@@ -102,8 +108,9 @@ export function prepareTile(tile: TileId, features: MapFeatures): MapTile {
     paths: {
       parks: buildAreaPath(features.parks, origin),
       water: buildAreaPath(features.water, origin),
-      minorStreets: buildStreetPath("minor"),
-      majorStreets: buildStreetPath("major"),
+      alleys: buildStreetPath("alleys"),
+      minorStreets: buildStreetPath("minorStreets"),
+      majorStreets: buildStreetPath("majorStreets"),
     },
     streetRuns: streets.flatMap(({ name, kind, points }) =>
       name === "" ? [] : findStraightRuns(name, kind === "major", points),

@@ -8,6 +8,7 @@ import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useTheme } from "@/hooks/useTheme";
 import type { GuidedRoute } from "@/lib/route";
+import { abbreviateQuadrants } from "@/lib/streetNames";
 import type { GuidanceState } from "@/stores/guidanceStore";
 
 import { BANNER_FONT_SCALE, BANNER_ICON_SIZE, BannerCard } from "./BannerCard";
@@ -28,7 +29,8 @@ function useDistanceText(): string {
 
 function getInstructionText({ type, instruction, spokenInstruction }: Maneuver): string {
   // The written instruction of an arrival is in the past tense.
-  return (type === "arrive" ? spokenInstruction : instruction).replace(/\.$/, "");
+  const sentence = type === "arrive" ? spokenInstruction : instruction;
+  return abbreviateQuadrants(sentence.replace(/\.$/, ""));
 }
 
 function FooterText({
@@ -78,7 +80,8 @@ function InstructionBanner({ route }: { route: GuidedRoute }): ReactElement {
             <FooterText>
               {followingStep.maneuver.type === "arrive"
                 ? "Arrive at the car"
-                : followingStep.maneuver.streetName || getInstructionText(followingStep.maneuver)}
+                : abbreviateQuadrants(followingStep.maneuver.streetName) ||
+                  getInstructionText(followingStep.maneuver)}
             </FooterText>
           </>
         )

@@ -52,8 +52,8 @@ const GLYPHS: Record<Exclude<ManeuverType, "roundabout">, Glyph> = {
   keep_left: KEEP_LEFT,
   keep_right: { ...KEEP_LEFT, isMirrored: true },
   roundabout_exit: {
-    path: `M26 43Q18 36 18 26${buildArrow(14, 6, -12, 12)}`,
-    mutedPath: "M18 28C18 14 34 10 43 18",
+    path: `M36 43C26 43 22 37 22 30Q22 24 18 20${buildArrow(6, 8, -45)}`,
+    mutedPath: "M22 30C22 18 36 13 44 20",
   },
   merge: { path: `M11 43Q24 34 24 22${buildArrow(24, 6, 0)}`, mutedPath: "M37 43Q24 34 24 22" },
   ferry: {

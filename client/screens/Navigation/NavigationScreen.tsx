@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SheetSurface } from "@/components/SheetSurface";
+import { MapSheet } from "@/components/map/MapSheet";
 import { sizes, spacing } from "@/constants/layout";
 import type { CameraMode } from "@/device/map";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -15,20 +15,20 @@ import { MapControls } from "./MapControls";
 import { TripSheet } from "./TripSheet";
 
 // Typical heights, used until the first layout so that the camera starts near its position.
-const INITIAL_BANNER_HEIGHT = 180;
+const INITIAL_BANNER_HEIGHT = 132;
 const INITIAL_SHEET_HEIGHT = 280;
 
 /** It reads nothing that changes with a location fix; its children select what they show. */
 export function NavigationScreen(): ReactElement | null {
   const job = useAppStore("job", (state) => state.job);
-  const safeArea = useSafeAreaInsets();
+  const bannerTop = useSafeAreaInsets().top + spacing.sm;
   const [cameraMode, setCameraMode] = useState<CameraMode>("follow");
   const releaseCamera = useCallback(() => setCameraMode("free"), []);
   const [bannerHeight, setBannerHeight] = useState(INITIAL_BANNER_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
   const insets = useMemo(
-    () => ({ top: bannerHeight, bottom: sheetHeight }),
-    [bannerHeight, sheetHeight],
+    () => ({ top: bannerTop + bannerHeight, bottom: sheetHeight }),
+    [bannerTop, bannerHeight, sheetHeight],
   );
   if (job === null) return null;
 
@@ -43,7 +43,7 @@ export function NavigationScreen(): ReactElement | null {
         onGesture={releaseCamera}
       />
       <View
-        style={[styles.column, { paddingTop: safeArea.top + spacing.sm }]}
+        style={[styles.column, { marginTop: bannerTop }]}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
       >
         <ManeuverBanner />
@@ -56,12 +56,9 @@ export function NavigationScreen(): ReactElement | null {
           </>
         )}
       </View>
-      <SheetSurface
-        style={styles.sheet}
-        onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
-      >
+      <MapSheet onHeightChange={setSheetHeight}>
         {isCancelled ? <CancelledSheet job={job} /> : <TripSheet job={job} />}
-      </SheetSurface>
+      </MapSheet>
     </View>
   );
 }
@@ -83,5 +80,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxxl,
   },
-  sheet: { paddingTop: spacing.lg },
 });

@@ -13,6 +13,7 @@ import { VehicleRow } from "@/components/VehicleCard";
 import { spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
 
 import { ParkingNote } from "./ParkingNote";
@@ -36,6 +37,8 @@ function LocationNotice(): ReactElement | null {
 export const TripSheet = memo(function TripSheet({ job }: { job: Job }): ReactElement {
   const { device, jobs } = useServices();
   const [openDialog, setOpenDialog] = useState<"arrival" | "cancellation" | null>(null);
+  // On a short screen the map needs the room until the driver starts to look for the vehicle.
+  const isVehicleShown = !useIsShortScreen() || job.status === "arriving" || job.parkingNote === "";
   const closeDialog = () => setOpenDialog(null);
   const departure = useAsyncAction(() => jobs.startNavigation());
   const arrival = useAsyncAction(() => jobs.markArrived());
@@ -56,8 +59,8 @@ export const TripSheet = memo(function TripSheet({ job }: { job: Job }): ReactEl
           <IconButton icon="map" label="Open in map app" onPress={mapApp.runAction} />
           <CallDispatchButton isIconOnly />
         </View>
-        <VehicleRow vehicle={job} />
-        {job.parkingNote !== "" && <ParkingNote note={job.parkingNote} />}
+        {isVehicleShown && <VehicleRow vehicle={job} />}
+        {job.parkingNote !== "" && <ParkingNote job={job} />}
       </ScrollView>
       <ErrorNotice
         message={openDialog === null ? (arrival.errorMessage ?? departure.errorMessage) : null}

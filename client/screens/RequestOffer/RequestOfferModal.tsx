@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Offer } from "@/api/types";
 import { Button } from "@/components/Button";
+import { MapSheet } from "@/components/map/MapSheet";
 import { SheetMessage } from "@/components/map/SheetMessage";
 import { Overlay } from "@/components/Overlay";
-import { SheetSurface } from "@/components/SheetSurface";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
@@ -42,7 +42,7 @@ function OfferView({ offer, expiresAt, phase, onDismiss }: OfferViewProps): Reac
       ]}
     >
       <OfferMap offer={offer} insets={{ top: safeArea.top, bottom: sheetHeight }} />
-      <SheetSurface onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}>
+      <MapSheet onHeightChange={setSheetHeight}>
         {phase === "taken" ? (
           <>
             <SheetMessage
@@ -59,7 +59,7 @@ function OfferView({ offer, expiresAt, phase, onDismiss }: OfferViewProps): Reac
             <OfferActions phase={phase} />
           </>
         )}
-      </SheetSurface>
+      </MapSheet>
     </Animated.View>
   );
 }
