@@ -186,3 +186,27 @@ test("a refetch that changes nothing keeps the job object, so that no screen re-
   await flushPromises();
   expect(app.getActiveJob()).toBe(job);
 });
+
+test("a job whose session start was rejected can be cancelled, and its reading is still paid on retry", async () => {
+  const restore = app.faults.rejectRequests("POST /sessions", 400, "unit_not_registered");
+  const job = await app.recordCharge(18_370);
+  await app.completeJob();
+  await app.services.jobs.cancelJob("unit_fault");
+  await flushPromises();
+  expect(app.server.getJob(job.id).status).toBe("cancelled");
+
+  restore();
+  await app.services.outbox.retryEntry(app.getState("outbox").entries[0].id);
+  expect(app.server.getJob(job.id).earnings).toBe("8.27");
+});
+
+test("a job that the dispatcher fails during the charge keeps charging, and its meter record is paid", async () => {
+  app.unit.setSpeedFactor(60);
+  const job = await app.startCharge();
+  app.server.store.moveJob(app.server.store.getJobRow(job.id), "failed");
+  await flushPromises();
+  expect(app.getActiveJob().status).toBe("charging");
+
+  await app.clock.advanceTime(40_000);
+  expect(app.getActiveJob()).toMatchObject({ status: "failed", earnings: "9.00" });
+});
