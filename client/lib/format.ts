@@ -17,6 +17,7 @@ const METRES_PER_FOOT = 0.3048;
 
 const DATE_STYLES = {
   time: { hour: "numeric", minute: "2-digit" },
+  hour: { hour: "numeric" },
   monthDay: { month: "short", day: "numeric" },
   weekdayMonthDay: { weekday: "short", month: "short", day: "numeric" },
   full: { year: "numeric", month: "short", day: "numeric" },

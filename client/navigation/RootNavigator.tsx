@@ -10,6 +10,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { Theme } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useTheme } from "@/hooks/useTheme";
+import { JobDetailScreen } from "@/screens/JobDetail/JobDetailScreen";
 import { PairUnitScreen } from "@/screens/PairUnit/PairUnitScreen";
 import { PermissionsScreen } from "@/screens/Permissions/PermissionsScreen";
 import { ForgotPasswordScreen } from "@/screens/SignIn/ForgotPasswordScreen";
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="JobDetail" component={JobDetailScreen} />
             <Stack.Screen name="PairUnit" component={PairUnitScreen} />
             <Stack.Screen name="Permissions" component={PermissionsScreen} />
             <Stack.Screen name="Sync" component={SyncScreen} />
