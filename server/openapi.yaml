@@ -29,8 +29,8 @@ paths:
   /auth/refresh:
     post:
       operationId: refreshTokens
-      description: Exchange a refresh token for a new pair. It can be retried until
-        its successor is used.
+      description: Exchange a refresh token for a new pair. Retries work until its
+        successor is used.
       tags:
       - auth
       requestBody:

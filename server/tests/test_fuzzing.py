@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 import schemathesis
-from django.db import transaction
+from django.db import connection, transaction
 from hypothesis import HealthCheck, given, settings
 
 from tests.api_calls import create_calls, send_call
@@ -44,35 +44,40 @@ def call(operation_id, customer_client, town_roads):
 
 
 @pytest.fixture
-def assert_no_server_error(operation_id, call, customer_client, create_driver_client):
+def send_data(operation_id, call, customer_client, create_driver_client):
     """Send `data` as the owner of the call's record. The client validates the response."""
     client = create_driver_client(call.owner) if call.owner else customer_client
 
-    def send_data(data):
+    def send_and_roll_back(data):
         with transaction.atomic():
             response = send_call(client, operation_id, call._replace(data=data))
+            connection.check_constraints()
             transaction.set_rollback(True)
-        assert response.status_code < 500, ascii(data)
+        return response
 
-    return send_data
+    return send_and_roll_back
 
 
 @pytest.mark.parametrize("mode", schemathesis.GenerationMode)
-def test_generated_requests(schema, operation_id, mode, assert_no_server_error):
+def test_generated_requests(schema, operation_id, mode, send_data):
     operation = schema.find_operation_by_id(operation_id)
 
     @given(case=operation.as_strategy(generation_mode=mode))
     @settings(max_examples=15, suppress_health_check=list(HealthCheck))
     def check_case(case):
-        assert_no_server_error(case.query if case.method == "GET" else case.body)
+        assert send_data(case.query if case.method == "GET" else case.body).status_code < 500
 
     check_case()
 
 
-def test_extreme_value_in_each_field(call, assert_no_server_error):
+def test_unmodified_call_passes_validation(call, send_data):
+    assert send_data(call.data).status_code in (200, 201, 204, 409)
+
+
+def test_extreme_value_in_each_field(call, send_data):
     for value in EXTREME_VALUES:
         for data in replace_each_value(call.data, value):
-            assert_no_server_error(data)
+            assert send_data(data).status_code < 500, ascii(data)
 
 
 def replace_each_value(node, value):

@@ -47,3 +47,10 @@ def test_suspended_driver_is_not_registered(driver, driver_client):
     suspend_driver(driver)
 
     assert driver_client.get("/me").json()["code"] == "not_registered"
+
+
+def test_driver_of_a_deactivated_user_is_not_authenticated(driver, driver_client):
+    driver.user.is_active = False
+    driver.user.save()
+
+    assert driver_client.get("/me").json()["code"] == "not_authenticated"
