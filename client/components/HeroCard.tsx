@@ -6,10 +6,10 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { radii, spacing } from "@/constants/layout";
 import { heroGradients } from "@/constants/theme";
 
-const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+export type HeroGradient = keyof typeof heroGradients;
 
 interface HeroCardProps extends ViewProps {
-  gradient?: keyof typeof heroGradients;
+  gradient?: HeroGradient;
 }
 
 /** Dark in both themes: its text takes the colours `onHero` and `onHeroMuted`. */
@@ -19,21 +19,35 @@ export function HeroCard({
   children,
   ...viewProps
 }: HeroCardProps): ReactElement {
-  const greenStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(gradient === "green" ? 1 : 0, { duration: 450 }),
-  }));
   return (
     <View style={[styles.card, style]} {...viewProps}>
-      <LinearGradient colors={heroGradients.navy} style={StyleSheet.absoluteFill} {...DIAGONAL} />
-      <Animated.View style={[StyleSheet.absoluteFill, greenStyle]}>
-        <LinearGradient
-          colors={heroGradients.green}
-          style={StyleSheet.absoluteFill}
-          {...DIAGONAL}
-        />
-      </Animated.View>
+      <GradientLayer gradient="navy" isVisible />
+      <GradientLayer gradient="green" isVisible={gradient === "green"} />
+      <GradientLayer gradient="amber" isVisible={gradient === "amber"} />
       {children}
     </View>
+  );
+}
+
+function GradientLayer({
+  gradient,
+  isVisible,
+}: {
+  gradient: HeroGradient;
+  isVisible: boolean;
+}): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: 350 }),
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <LinearGradient
+        colors={heroGradients[gradient]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
   );
 }
 

@@ -63,9 +63,10 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, !subtitle && styles.singleLineRow];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <SpringPressable aria-label={accessibleName} onPress={onPress} style={styles.row}>
+    <SpringPressable aria-label={accessibleName} onPress={onPress} style={rowStyle}>
       {content}
     </SpringPressable>
   );
@@ -76,9 +77,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: 56,
+
     paddingVertical: spacing.md,
   },
+  singleLineRow: { minHeight: 52, paddingVertical: spacing.sm },
   titles: { flex: 1 },
   value: { maxWidth: "45%" },
 });

@@ -1,9 +1,11 @@
+import { NavigationContext, useIsFocused } from "@react-navigation/native";
 import {
   createContext,
   type Dispatch,
   type ReactElement,
   type ReactNode,
   type SetStateAction,
+  useContext,
   useEffect,
   useState,
 } from "react";
@@ -32,7 +34,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 interface OverlayProps {
   /** The accessible name. */
   label: string;
-  /** Called by Android's back button and VoiceOver's escape gesture. Without it both do nothing. */
+  /** Called by Android's back button, by VoiceOver's escape gesture and when the screen loses focus. */
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -41,6 +43,7 @@ interface OverlayProps {
 /** A modal layer above every screen. `children` render outside the navigator and cannot use its hooks. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactElement {
   const setOverlayCount = useRequiredContext(OverlayCountContext, "OverlayCountContext");
+  const isInsideScreen = useContext(NavigationContext) !== undefined;
   useBackHandler(() => onDismiss?.());
 
   useEffect(() => {
@@ -50,18 +53,33 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
   }, [setOverlayCount]);
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={onDismiss}
-        style={[styles.fill, style]}
-      >
-        {children}
-      </View>
-    </Portal>
+    <>
+      {isInsideScreen && <ScreenBlurListener onBlur={onDismiss} />}
+      <Portal>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.fill, style]}
+        >
+          {children}
+        </View>
+      </Portal>
+    </>
   );
+}
+
+/**
+ * An accepted offer or a notification tap can replace the screen that opened an overlay. The `blur`
+ * event cannot be used: it is not emitted when the tab and the stack change together.
+ */
+function ScreenBlurListener({ onBlur }: { onBlur?: () => void }): null {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) onBlur?.();
+  }, [isFocused, onBlur]);
+  return null;
 }
 
 const styles = StyleSheet.create({

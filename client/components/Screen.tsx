@@ -49,7 +49,7 @@ export function Screen({
   };
 
   return (
-    <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.background }]}>
+    <View style={[styles.screen, safeAreaStyle, { backgroundColor: colors.background }]}>
       {backdrop}
       {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
       {isScrollable ? (
@@ -94,6 +94,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   header: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },

@@ -8,6 +8,7 @@ const heroColors = {
 
 export const heroGradients = {
   green: ["#052E16", "#0A4A2A", "#06393A"],
+  amber: ["#3A2205", "#573407", "#3B1E12"],
   navy: ["#0A1F3A", "#0F2855", "#14124A"],
 } as const;
 

@@ -35,6 +35,11 @@ export async function runStep(step: () => unknown): Promise<void> {
   await act(flushPromises);
 }
 
+/** The tab navigator sets its state from a real timer, one frame and 32 ms after a tab is selected. */
+function waitForTabTransition(): Promise<void> {
+  return runStep(() => new Promise((resolve) => setTimeout(resolve, 60)));
+}
+
 /** Mounts the whole app over the services of `app`. The default `MapView` draws nothing. */
 export async function renderApp(
   app: TestApp,
@@ -47,6 +52,7 @@ export async function renderApp(
   });
   render(<App services={app.services} MapView={MapView} />);
   await runStep(flushPromises);
+  await waitForTabTransition();
 }
 
 export async function pressControl(
@@ -54,6 +60,7 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   await runStep(() => fireEvent.press(screen.getByRole(role, { name })));
+  if (role === "tab") await waitForTabTransition();
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

@@ -31,9 +31,6 @@ export function ConfirmedActionButton({
     setIsConfirming(true);
   }
 
-  // An offer accepted above the open dialog starts a job, which disables the action.
-  if (isConfirming && button.isDisabled) setIsConfirming(false);
-
   return (
     <>
       <Button {...button} onPress={openDialog} />

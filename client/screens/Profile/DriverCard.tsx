@@ -6,14 +6,12 @@ import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/HeroCard";
 import { radii, spacing } from "@/constants/layout";
 import { applyOpacity } from "@/constants/theme";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useTheme } from "@/hooks/useTheme";
 import { getInitials } from "@/lib/greeting";
 
 export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const { colors } = useTheme();
-  const { formatRate } = useFormatter();
-  const { displayName, ratePerKwh, vanPlate, zone } = driver;
+  const { displayName, vanPlate, zone } = driver;
 
   return (
     <HeroCard gradient="navy" style={styles.card}>
@@ -31,9 +29,6 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
         </AppText>
         <AppText variant="callout" color="onHeroMuted">
           {vanPlate ? `${zone.name} · Van ${vanPlate}` : zone.name}
-        </AppText>
-        <AppText variant="callout" color="onHeroMuted">
-          {formatRate(ratePerKwh, zone.currency)} per kWh
         </AppText>
       </View>
     </HeroCard>

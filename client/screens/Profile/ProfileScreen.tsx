@@ -22,7 +22,7 @@ export function ProfileScreen(): ReactElement | null {
   if (driver === null) return null;
 
   return (
-    <Screen header={<ScreenHeader title="Profile" />}>
+    <Screen header={<ScreenHeader title="Profile" />} contentStyle={styles.content}>
       <DriverCard driver={driver} />
       <SectionLabel title="Charging unit" />
       <UnitCard unit={driver.unit}>
@@ -49,6 +49,7 @@ export function ProfileScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

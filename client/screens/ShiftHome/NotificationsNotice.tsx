@@ -10,8 +10,11 @@ export function NotificationsNotice(): ReactElement | null {
   const { permissions } = useServices();
   const permission = useAppStore("permissions", (state) => state.notifications);
   const hasPushToken = useAppStore("permissions", (state) => state.hasPushToken);
+  const isOnShift = useAppStore("shift", (state) => state.isOnShift);
   const fix = useAsyncAction(() => permissions.fixPermission("notifications"));
 
+  // The first shift start shows the system prompt, so there is nothing to warn of before it.
+  if (permission === "requestable" && !isOnShift) return null;
   if (permission !== "granted") {
     return (
       <Notice

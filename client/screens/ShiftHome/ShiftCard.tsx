@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { HeroCard } from "@/components/HeroCard";
+import { HeroCard, type HeroGradient } from "@/components/HeroCard";
 import { Skeleton } from "@/components/Skeleton";
 import { StatusDot } from "@/components/StatusDot";
 import { Switch } from "@/components/Switch";
@@ -33,6 +33,12 @@ const STATUS_LABELS: Record<AvailabilityStatus, string> = {
   outsideZone: "No requests: outside your zone",
 };
 
+/** Every shift begins with `connecting` or `noFix`, so neither is shown as a problem. */
+function getOnShiftGradient(status: AvailabilityStatus): HeroGradient {
+  if (status === "connecting" || status === "noFix") return "navy";
+  return status === "waiting" || status === "onJob" ? "green" : "amber";
+}
+
 function getDotColor(status: AvailabilityStatus): ColorName {
   if (status === "offShift") return "onHeroMuted";
   return status === "waiting" || status === "onJob" ? "heroAccent" : "heroWarning";
@@ -46,7 +52,7 @@ export function ShiftCard({ totals, isLoading }: TotalsProps): ReactElement {
   const isChanging = useAppStore("shift", (state) => state.isChanging);
 
   return (
-    <HeroCard gradient={isOnShift ? "green" : "navy"} style={styles.card}>
+    <HeroCard gradient={isOnShift ? getOnShiftGradient(status) : "navy"} style={styles.card}>
       <View style={styles.shiftRow}>
         <View style={styles.fill}>
           <AppText variant="heading" color="onHero">

@@ -71,6 +71,13 @@ function TotalTile({ icon, tone, label, value, isLoading }: TotalTileProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
-  tile: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  tile: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingRight: 0,
+  },
   skeleton: { marginVertical: spacing.xs },
 });

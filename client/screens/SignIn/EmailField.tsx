@@ -7,6 +7,7 @@ export function EmailField(fieldProps: Omit<TextFieldProps, "label" | "icon">): 
     <TextField
       label="Work email"
       icon="mail"
+      placeholder="name@company.com"
       inputMode="email"
       // Password managers pair a password with a username field, not with an email field.
       autoComplete="username"

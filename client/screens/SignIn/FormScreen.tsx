@@ -24,7 +24,11 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <Screen header={header} isScrollable={false} backdrop={<Glow size={900} style={styles.glow} />}>
+    <Screen
+      header={header && <View style={styles.header}>{header}</View>}
+      isScrollable={false}
+      backdrop={<Glow size={900} style={styles.glow} />}
+    >
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -49,6 +53,7 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.sm },
   glow: { top: -470, left: -380 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xxl },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
