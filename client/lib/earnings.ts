@@ -1,4 +1,4 @@
-import Decimal from "decimal.js";
+import { Decimal } from "decimal.js";
 
 /** Returns `energyKwh` × `ratePerKwh`, rounded half-up to 2 decimal places. */
 export function calculateEarnings(energyKwh: string, ratePerKwh: string): string {

@@ -3,7 +3,7 @@ import { addDays } from "date-fns/addDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
-import Decimal from "decimal.js";
+import { Decimal } from "decimal.js";
 
 import type { Job, MetricsDay } from "@/api/types";
 
