@@ -30,7 +30,7 @@ class AvailableDriver(NamedTuple):
 
 
 def filter_free_drivers(zone: Zone, now: datetime) -> QuerySet[Driver]:
-    """Apply every condition for receiving an offer except the zone's polygon."""
+    """Apply every condition for receiving an offer except the driver's position."""
     return Driver.objects.filter(
         Q(unit__last_soc__isnull=True) | Q(unit__last_soc__gte=UNIT_RESERVE_SOC),
         ~Exists(Job.objects.filter(driver=OuterRef("pk"), status__in=ACTIVE_STATUSES)),
@@ -39,8 +39,6 @@ def filter_free_drivers(zone: Zone, now: datetime) -> QuerySet[Driver]:
         status=DriverStatus.ACTIVE,
         on_shift=True,
         unit__isnull=False,
-        last_lat__isnull=False,
-        last_lng__isnull=False,
         last_seen_at__gt=now - MAX_LOCATION_AGE,
     )
 
@@ -54,6 +52,7 @@ def find_available_drivers(zone: Zone, now: datetime) -> list[AvailableDriver]:
     drivers = [
         AvailableDriver(driver_id, Coordinate(lat, lng), calculate_deliverable_kwh(capacity, soc))
         for driver_id, lat, lng, capacity, soc in rows
+        if lat is not None and lng is not None
     ]
     return [driver for driver in drivers if contains_point(zone, driver.location)]
 

@@ -86,7 +86,10 @@ def _find_jobs_needing_drivers(zone: Zone, now: datetime) -> tuple[list[Job], li
 
 
 def _create_offers(zone: Zone, exclusive_seconds: float, assignments: Sequence[Assignment]) -> None:
-    """Store the `assignments` that are still valid. Matching ran without row locks."""
+    """Store the `assignments` that are still valid, because matching ran without row locks.
+
+    An assignment whose job or driver another transaction has locked is left to the next pass.
+    """
     now = timezone.now()
     locked_job_ids = set(
         Job.objects.select_for_update(skip_locked=True, no_key=True)
@@ -95,6 +98,7 @@ def _create_offers(zone: Zone, exclusive_seconds: float, assignments: Sequence[A
     )
     free_drivers = (
         filter_free_drivers(zone, now)
+        .select_for_update(skip_locked=True, no_key=True, of=["self"])
         .only("rate_per_kwh", "push_token")
         .in_bulk([item.driver.id for item in assignments])
     )

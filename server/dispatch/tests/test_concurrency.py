@@ -1,11 +1,9 @@
 """Races between threads, each with a database connection of its own."""
 
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 
 import pytest
-from django.db import IntegrityError, connection
+from django.db import IntegrityError
 
 from dispatch import planning
 from dispatch.models import Offer
@@ -17,23 +15,9 @@ from fleet.tests.factories import DriverFactory
 from jobs.models import CancelReason, Job, JobStatus
 from jobs.services import cancel_job
 from jobs.tests.factories import JobFactory
+from tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-def run_concurrently(*functions):
-    barrier = Barrier(len(functions), timeout=60)
-
-    def run_function(function):
-        try:
-            connection.ensure_connection()
-            barrier.wait()
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_function, functions))
 
 
 @pytest.fixture
@@ -45,7 +29,7 @@ def run_interleaved_pass(monkeypatch):
 
         def get_travel_seconds(origins, destinations):
             if pending_functions:
-                run_concurrently(pending_functions.pop())
+                run_concurrently([pending_functions.pop()])
             return [[None] * len(destinations) for _ in origins]
 
         monkeypatch.setattr(planning, "get_travel_seconds", get_travel_seconds)
@@ -63,7 +47,7 @@ def test_concurrent_accepts_have_exactly_one_winner_in_each_of_200_rounds(create
         offers = [OfferFactory(job=job, driver=driver) for driver in clients]
 
         responses = run_concurrently(
-            *(partial(clients[offer.driver].post, f"/offers/{offer.id}/accept") for offer in offers)
+            [partial(clients[offer.driver].post, f"/offers/{offer.id}/accept") for offer in offers]
         )
 
         outcomes = [response.json().get("code", "accepted") for response in responses]
@@ -78,9 +62,11 @@ def test_accept_that_races_with_a_cancellation_has_a_consistent_result(driver, d
         offer = OfferFactory(driver=driver)
 
         response, *_ = run_concurrently(
-            partial(driver_client.post, f"/offers/{offer.id}/accept"),
-            partial(cancel_job, offer.job_id, CancelReason.CUSTOMER_CANCELLED),
-            run_dispatch_pass,
+            [
+                partial(driver_client.post, f"/offers/{offer.id}/accept"),
+                partial(cancel_job, offer.job_id, CancelReason.CUSTOMER_CANCELLED),
+                run_dispatch_pass,
+            ]
         )
         run_dispatch_pass()
 

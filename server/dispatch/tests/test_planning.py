@@ -9,8 +9,10 @@ from dispatch import planning
 from dispatch.models import Offer
 from dispatch.passes import run_dispatch_pass
 from dispatch.tests.helpers import create_driver_at, create_job_at, get_offered_drivers
+from fleet.tests.factories import DriverFactory
 from jobs.tests.factories import JobFactory
 from routing.errors import RoutingUnavailableError
+from routing.tests.town import create_point, create_street, import_file, write_extract
 from routing.travel_times import estimate_travel_seconds
 
 pytestmark = pytest.mark.django_db
@@ -37,6 +39,25 @@ def test_road_time_takes_precedence_over_straight_line_distance(get_travel_secon
 
     offer = Offer.objects.get()
     assert (offer.driver, offer.distance_m, offer.drive_seconds) == (faster_driver, 1500, 140)
+
+
+def test_nearer_driver_across_a_river_loses_on_imported_roads(settings, tmp_path):
+    streets = [
+        create_street("North Bank", (-1000, 200), (0, 200), (2000, 200)),
+        create_street("Bridge", (2000, 200), (2000, 0)),
+        create_street("South Bank", (2000, 0), (0, 0), (-1000, 0)),
+    ]
+    settings.ROAD_DATA_DIRECTORY = tmp_path / "roads"
+    import_file(write_extract(tmp_path / "river.osm.pbf", streets), settings.ROAD_DATA_DIRECTORY)
+    _, south_bank_driver = (
+        DriverFactory(last_lat=point.lat, last_lng=point.lng)
+        for point in (create_point(0, 200), create_point(-900, 0))
+    )
+    job = JobFactory(**create_point(0, 0)._asdict())
+
+    run_dispatch_pass()
+
+    assert get_offered_drivers(job) == {south_bank_driver}
 
 
 def test_driver_without_a_route_ranks_last(get_travel_seconds):

@@ -57,8 +57,8 @@ def test_concurrent_tasks_deliver_each_stream_once_and_in_order(
     receiver, start_worker, start_process
 ):
     receiver.responding.clear()
-    start_worker()
     assert start_process("manage.py", "shell", "-c", QUEUE_PUSHES_SCRIPT).wait() == 0
+    start_worker()
     wait_until(lambda: len(receiver.payloads) >= 3)
 
     receiver.responding.set()

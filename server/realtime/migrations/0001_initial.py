@@ -46,6 +46,17 @@ WHEN (
 )
 EXECUTE FUNCTION realtime_notify_job();
 
+CREATE FUNCTION realtime_notify_zone() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM realtime_notify_user(user_id, json_build_object('type', 'driver_changed'))
+    FROM fleet_driver WHERE zone_id = NEW.id;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER realtime_zone_changed AFTER UPDATE ON fleet_zone FOR EACH ROW
+WHEN (OLD IS DISTINCT FROM NEW)
+EXECUTE FUNCTION realtime_notify_zone();
+
 -- Arguments: the event type, and the name of the column that holds the user's id.
 CREATE FUNCTION realtime_notify_row_owner() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -82,7 +93,7 @@ EXECUTE FUNCTION realtime_notify_row_owner('access_changed', 'id');
 
 DROP_TRIGGERS = """
 DROP FUNCTION realtime_notify_offer, realtime_notify_job, realtime_notify_row_owner,
-    realtime_notify_user CASCADE
+    realtime_notify_zone, realtime_notify_user CASCADE
 """
 
 

@@ -6,6 +6,7 @@ from accounts.models import SignIn
 from dispatch.passes import run_dispatch_pass
 from dispatch.tests.factories import OfferFactory
 from dispatch.tests.helpers import run_documented_sql, simulate_database_outage
+from fleet.models import Driver, Zone
 from jobs.models import Job, JobStatus
 from jobs.tests.factories import JobFactory
 from notifications.tests.processes import run_python_process
@@ -91,11 +92,19 @@ def test_pay_correction_reaches_the_driver(connect_driver, driver):
     assert receive_message(websocket) == create_job_message(job.id, "completed")
 
 
+def test_change_to_the_zone_reaches_its_drivers(connect_driver, driver):
+    websocket = connect_driver(driver)
+
+    Zone.objects.update(name="Riverside")
+
+    assert receive_message(websocket) == {"type": "driver_changed"}
+
+
 def test_socket_gets_resync_after_a_database_outage_and_keeps_working(connect_driver, driver):
     websocket = connect_driver(driver)
 
     with simulate_database_outage():
-        JobFactory()
+        Driver.objects.update(van_plate="KV 2001")
     assert receive_message(websocket) == {"type": "resync"}
 
     offer = OfferFactory(driver=driver)

@@ -1,3 +1,4 @@
+import gc
 import signal
 from typing import Any
 
@@ -12,6 +13,8 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         # An interrupted pass rolls back, so SIGTERM can stop the worker as SIGINT does.
         signal.signal(signal.SIGTERM, signal.default_int_handler)
+        # Otherwise each full collection scans every imported module and delays an offer.
+        gc.freeze()
         try:
             run_worker()
         except KeyboardInterrupt:
