@@ -15,6 +15,13 @@ MAIL_TEXTS = {
         "action": "Set your password",
         "footnote": "If the link has expired, tap Forgot password in the app to get a new one.",
     },
+    MailKind.STAFF_INVITATION: {
+        "subject": "Welcome to Kilovan Dispatch",
+        "introduction": "You have been added as a dispatcher. "
+        "Choose a password, then sign in with this email address.",
+        "action": "Set your password",
+        "footnote": "If the link has expired, ask your administrator for a new one.",
+    },
     MailKind.PASSWORD_RESET: {
         "subject": "Reset your Kilovan password",
         "introduction": "We received a request to reset the password of your Kilovan account.",

@@ -93,6 +93,7 @@ class AttemptCounter(models.Model):
 
 class MailKind(models.TextChoices):
     INVITATION = "invitation"
+    STAFF_INVITATION = "staff_invitation"
     PASSWORD_RESET = "password_reset"
 
 

@@ -35,6 +35,10 @@ def queue_invitation(user: User) -> None:
     _queue_mail(user.email, MailKind.INVITATION)
 
 
+def queue_staff_invitation(user: User) -> None:
+    _queue_mail(user.email, MailKind.STAFF_INVITATION)
+
+
 def queue_password_reset(email: str) -> None:
     """Queue a reset mail. The worker looks `email` up, so response times reveal no account."""
     _queue_mail(email, MailKind.PASSWORD_RESET)

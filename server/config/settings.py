@@ -228,6 +228,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
 if CELERY_BROKER_URL == "filesystem://":
     queue_directory = DATA_DIRECTORY / "celery" / "queue"
     queue_directory.mkdir(parents=True, exist_ok=True)
+    CELERY_BROKER_TRANSPORT = "config.filesystem_broker:Transport"
     CELERY_BROKER_TRANSPORT_OPTIONS = {
         "data_folder_in": str(queue_directory),
         "data_folder_out": str(queue_directory),

@@ -60,6 +60,7 @@ class SchemaValidatingClient(APIClient):
 
     def __init__(self, authorization=None, **defaults):
         super().__init__(**defaults)
+        get_schema()  # Generation is not thread-safe, so it runs before a test starts threads.
         if authorization:
             self.credentials(HTTP_AUTHORIZATION=authorization)
 

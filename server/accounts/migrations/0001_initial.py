@@ -73,6 +73,7 @@ class Migration(migrations.Migration):
                     models.CharField(
                         choices=[
                             ("invitation", "Invitation"),
+                            ("staff_invitation", "Staff Invitation"),
                             ("password_reset", "Password Reset"),
                         ],
                         max_length=20,

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from accounts.models import PendingMail
 from accounts.password_links import find_link_user
-from accounts.services import queue_invitation
+from accounts.services import queue_invitation, queue_staff_invitation
 from accounts.tasks import delete_expired_records, send_pending_mail
 from accounts.tests.factories import UserFactory
 
@@ -48,13 +48,20 @@ def test_inactive_user_gets_no_mail(request_reset, mailoutbox):
     assert mailoutbox == []
 
 
-def test_invitation_has_the_same_link_in_text_and_html(db, mailoutbox):
-    queue_invitation(UserFactory(password=None))
+@pytest.mark.parametrize(
+    ("queue_mail", "subject"),
+    [
+        (queue_invitation, "Welcome to Kilovan"),
+        (queue_staff_invitation, "Welcome to Kilovan Dispatch"),
+    ],
+)
+def test_invitation_has_the_same_link_in_text_and_html(db, mailoutbox, queue_mail, subject):
+    queue_mail(UserFactory(password=None))
 
     send_pending_mail()
 
     [message] = mailoutbox
-    assert message.subject == "Welcome to Kilovan"
+    assert message.subject == subject
     assert f'href="{get_link(message)}"' in message.alternatives[0].content
 
 
