@@ -39,3 +39,8 @@ class LockingChannel(filesystem.Channel):
 
 class Transport(filesystem.Transport):
     Channel = LockingChannel
+
+    @property
+    def default_connection_params(self) -> dict[str, Any]:
+        # With a default host name, kombu warns at every start that the URL has none.
+        return {}
