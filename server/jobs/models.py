@@ -6,7 +6,7 @@ from django.conf import settings
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import F, Q
-from django.db.models.functions import Now
+from django.db.models.functions import Now, Upper
 from django.utils import timezone
 
 from common.geo import Coordinate
@@ -79,7 +79,7 @@ class Job(UuidModel):
     )
     attempt_number = models.PositiveSmallIntegerField(default=1, db_default=1)
     zone = models.ForeignKey(
-        "fleet.Zone", models.PROTECT, null=True, blank=True, related_name="jobs"
+        "fleet.Zone", models.PROTECT, null=True, blank=True, related_name="jobs", db_index=False
     )
     driver = models.ForeignKey(
         "fleet.Driver", models.PROTECT, null=True, blank=True, related_name="jobs", db_index=False
@@ -167,7 +167,7 @@ class Job(UuidModel):
             models.CheckConstraint(
                 name="job_has_target",
                 condition=Q(target_kwh__isnull=False) | Q(target_soc__isnull=False),
-                violation_error_message="Give a target in kWh or in %.",
+                violation_error_message="Give a target in kWh or in %%.",
             ),
             models.CheckConstraint(
                 name="job_target_in_range",
@@ -212,6 +212,14 @@ class Job(UuidModel):
         indexes = (
             models.Index(name="job_driver_history", fields=["driver", "-ended_at", "-id"]),
             models.Index(name="job_requested_at", fields=["-requested_at", "-id"]),
+            models.Index(name="job_zone_history", fields=["zone", "-requested_at", "-id"]),
+            models.Index(
+                name="job_unsuccessful",
+                fields=["status", "-requested_at", "-id"],
+                condition=Q(status__in=(JobStatus.CANCELLED, JobStatus.FAILED)),
+            ),
+            models.Index(name="job_customer_ref", fields=["customer_ref"]),
+            models.Index(Upper("plate_suffix"), name="job_plate_suffix"),
             models.Index(
                 name="job_waiting",
                 fields=["zone", "requested_at"],

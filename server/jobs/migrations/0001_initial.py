@@ -6,6 +6,7 @@ import django.contrib.postgres.functions
 import django.core.validators
 import django.db.models.deletion
 import django.db.models.functions.datetime
+import django.db.models.functions.text
 import django.utils.timezone
 from django.conf import settings
 from django.db import migrations, models
@@ -256,6 +257,7 @@ class Migration(migrations.Migration):
                     "zone",
                     models.ForeignKey(
                         blank=True,
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="jobs",
@@ -468,7 +470,7 @@ class Migration(migrations.Migration):
                     ("target_kwh__isnull", False), ("target_soc__isnull", False), _connector="OR"
                 ),
                 name="job_has_target",
-                violation_error_message="Give a target in kWh or in %.",
+                violation_error_message="Give a target in kWh or in %%.",
             ),
         ),
         migrations.AddConstraint(
@@ -610,6 +612,28 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 name="job_timestamps_in_range",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="job",
+            index=models.Index(fields=["zone", "-requested_at", "-id"], name="job_zone_history"),
+        ),
+        migrations.AddIndex(
+            model_name="job",
+            index=models.Index(
+                condition=models.Q(("status__in", ("cancelled", "failed"))),
+                fields=["status", "-requested_at", "-id"],
+                name="job_unsuccessful",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="job",
+            index=models.Index(fields=["customer_ref"], name="job_customer_ref"),
+        ),
+        migrations.AddIndex(
+            model_name="job",
+            index=models.Index(
+                django.db.models.functions.text.Upper("plate_suffix"), name="job_plate_suffix"
             ),
         ),
     ]

@@ -3,12 +3,11 @@
 from functools import partial
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from jobs.services import write_missing_events
 from jobs.tests.factories import JobFactory
 from jobs.tests.helpers import execute_sql
+from jobs.tests.query_plans import measure_job_rows_read
 
 INSERT_HOURLY_JOBS = """
     INSERT INTO jobs_job
@@ -19,28 +18,6 @@ INSERT_HOURLY_JOBS = """
     FROM generate_series(now() - interval '5000 hours', now(), '1 hour') AS ended_at
 """
 HOURS_PER_WEEK = 168
-
-
-def count_job_rows_read(plan):
-    row_count = sum(count_job_rows_read(child) for child in plan.get("Plans", []))
-    if plan.get("Relation Name") == "jobs_job":
-        row_count += (plan["Actual Rows"] + plan.get("Rows Removed by Filter", 0)) * plan[
-            "Actual Loops"
-        ]
-    return row_count
-
-
-def measure_job_rows_read(function):
-    with CaptureQueriesContext(connection) as queries:
-        function()
-    statements = [query["sql"] for query in queries if 'FROM "jobs_job"' in query["sql"]]
-    assert statements
-    with connection.cursor() as cursor:
-        plans = [
-            cursor.execute(f"EXPLAIN (ANALYZE, FORMAT JSON) {statement}").fetchone()[0][0]["Plan"]
-            for statement in statements
-        ]
-    return sum(map(count_job_rows_read, plans))
 
 
 @pytest.fixture(autouse=True)
