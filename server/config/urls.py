@@ -2,10 +2,7 @@ from django.contrib import admin
 from django.urls import include, path
 from django.views.generic import RedirectView
 
-from accounts.forms import RateLimitedAdminAuthenticationForm
 from config.health import HealthView
-
-admin.site.login_form = RateLimitedAdminAuthenticationForm
 
 urlpatterns = [
     path("", include("fleet.urls")),

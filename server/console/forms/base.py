@@ -1,0 +1,46 @@
+import zoneinfo
+from functools import cache
+
+from django import forms
+
+from common.errors import ApiError
+from common.serializers import convert_to_camel_case
+
+MAX_REASON_LENGTH = 500
+
+
+class ReasonField(forms.CharField):
+    def __init__(self, help_text: str) -> None:
+        super().__init__(
+            max_length=MAX_REASON_LENGTH,
+            help_text=help_text,
+            widget=forms.Textarea({"rows": 3}),
+            error_messages={"required": "Give a reason."},
+        )
+
+
+class ReasonForm(forms.Form):
+    reason = ReasonField("Recorded with your email address. Only staff see it.")
+
+
+class TimeZoneField(forms.ChoiceField):
+    def __init__(self, help_text: str) -> None:
+        super().__init__(choices=_get_time_zone_choices, help_text=help_text)
+
+
+def add_service_error(
+    form: forms.BaseForm, error: ApiError, default_field: str | None = None
+) -> None:
+    """Show `error` beside the form fields that it names, or else beside `default_field`."""
+    error_names = {convert_to_camel_case(name) for name in error.fields or {}}
+    field_names = [name for name in form.fields if convert_to_camel_case(name) in error_names]
+    for name in field_names:
+        form.add_error(name, error.detail)
+    if not field_names:
+        form.add_error(default_field, error.detail)
+
+
+@cache
+def _get_time_zone_choices() -> list[tuple[str, str]]:
+    names = zoneinfo.available_timezones() - {"Factory", "localtime"}
+    return [(name, name.replace("_", " ")) for name in sorted(names)]

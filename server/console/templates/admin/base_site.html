@@ -1,0 +1,3 @@
+{% extends "admin/base.html" %}
+
+{% block title %}{{ title }} · {{ site_title }}{% endblock %}

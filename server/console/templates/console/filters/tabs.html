@@ -1,0 +1,6 @@
+<nav class="tabs" aria-label="Filter by {{ title }}">
+  {% for choice in choices %}
+    <a href="{{ choice.query_string|iriencode }}" {% if choice.selected %}aria-current="true"{% endif %}>{{ choice.display }}</a>
+  {% endfor %}
+</nav>
+{% if spec.value %}<input type="hidden" name="{{ spec.parameter_name }}" value="{{ spec.value }}">{% endif %}

@@ -1,0 +1,11 @@
+{% load console %}
+{% if log_entries %}
+  <section class="card">
+    <h2>Latest changes</h2>
+    <ol class="timeline">
+      {% for entry in log_entries %}
+        <li>{{ entry.get_change_message }} <small>{{ entry.action_time|format_time }} · {{ entry.user.email }}</small></li>
+      {% endfor %}
+    </ol>
+  </section>
+{% endif %}
