@@ -16,7 +16,7 @@ export type JobStackParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  ForgotPassword: { email: string };
+  ForgotPassword: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PairUnit: undefined;
   Permissions: undefined;

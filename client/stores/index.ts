@@ -10,6 +10,7 @@ import { createOutboxStore, type OutboxStore } from "./outboxStore";
 import { createPermissionsStore, type PermissionsStore } from "./permissionsStore";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createShiftStore, type ShiftStore } from "./shiftStore";
+import { createSignInFormStore, type SignInFormStore } from "./signInFormStore";
 import { createUnitStore, type UnitStore } from "./unitStore";
 
 export interface Stores {
@@ -25,6 +26,7 @@ export interface Stores {
   permissions: PermissionsStore;
   settings: SettingsStore;
   shift: ShiftStore;
+  signInForm: SignInFormStore;
   unit: UnitStore;
 }
 
@@ -42,6 +44,7 @@ export function createStores(): Stores {
     permissions: createPermissionsStore(),
     settings: createSettingsStore(),
     shift: createShiftStore(),
+    signInForm: createSignInFormStore(),
     unit: createUnitStore(),
   };
 }

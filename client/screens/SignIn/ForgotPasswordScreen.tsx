@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
 import { emailSchema, getFieldError } from "@/lib/credentials";
@@ -16,10 +17,9 @@ import { FormScreen } from "./FormScreen";
 
 export function ForgotPasswordScreen({
   navigation,
-  route,
 }: RootScreenProps<"ForgotPassword">): ReactElement {
-  const { auth } = useServices();
-  const [email, setEmail] = useState(route.params.email);
+  const { auth, stores } = useServices();
+  const email = useAppStore("signInForm", (state) => state.email);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [requestedEmail, setRequestedEmail] = useState<string | null>(null);
   const emailError = getFieldError(emailSchema, email);
@@ -75,7 +75,7 @@ export function ForgotPasswordScreen({
         value={email}
         error={hasSubmitted ? emailError : undefined}
         returnKeyType="send"
-        onChangeText={setEmail}
+        onChangeText={(text) => stores.signInForm.setState({ email: text })}
         onSubmitEditing={submitForm}
       />
     </FormScreen>

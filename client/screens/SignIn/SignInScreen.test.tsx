@@ -98,6 +98,13 @@ test("an expired sign-in returns to Sign-in and says so", async () => {
   expect(screen.getByText(/Your sign-in has expired/)).toBeVisible();
 });
 
+test("the form is empty after a sign-out", async () => {
+  await submitForm();
+  await runStep(() => app.services.auth.signOut());
+  expect(screen.getByLabelText("Work email")).toHaveDisplayValue("");
+  expect(screen.getByLabelText("Password")).toHaveDisplayValue("");
+});
+
 test("a suspension returns to Sign-in with the not-registered message", async () => {
   await submitForm();
   await runStep(() => app.server.updateDriver({ status: "suspended" }));

@@ -18,6 +18,7 @@ import { isServerUnavailable } from "@/lib/errorMessages";
 import { NOT_REGISTERED_MESSAGE } from "@/lib/labels";
 import type { RootScreenProps } from "@/navigation/types";
 import type { SignOutReason } from "@/stores/authStore";
+import type { SignInFormState } from "@/stores/signInFormStore";
 
 import { EmailField } from "./EmailField";
 import { FormScreen } from "./FormScreen";
@@ -32,18 +33,26 @@ const SIGN_OUT_NOTICES: Record<SignOutReason, NoticeProps> = {
 };
 
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactElement {
-  const { auth } = useServices();
+  const { auth, stores } = useServices();
   const signOutReason = useAppStore("auth", (state) => state.signOutReason);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isShortScreen = useIsShortScreen();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
-  const [email, setEmail] = useState("");
-  const [password, setPassword] = useState("");
+  const { email, password } = useAppStore("signInForm", (state) => state);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const signIn = useAsyncAction(() => auth.signIn(emailSchema.parse(email), password));
+  const signIn = useAsyncAction(async () => {
+    await auth.signIn(email, password);
+    setHasSubmitted(false);
+    stores.signInForm.setState(stores.signInForm.getInitialState());
+  });
   const emailError = getFieldError(emailSchema, email);
   const passwordError = getFieldError(passwordSchema, password);
+
+  function updateForm(changes: Partial<SignInFormState>): void {
+    stores.signInForm.setState(changes);
+    signIn.clearError();
+  }
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -90,10 +99,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
         error={hasSubmitted ? emailError : undefined}
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={(text) => {
-          setEmail(text);
-          signIn.clearError();
-        }}
+        onChangeText={(text) => updateForm({ email: text })}
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <View>
@@ -108,16 +114,13 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="go"
-          onChangeText={(text) => {
-            setPassword(text);
-            signIn.clearError();
-          }}
+          onChangeText={(text) => updateForm({ password: text })}
           onSubmitEditing={submitForm}
         />
         <Button
           label="Forgot password?"
           variant="text"
-          onPress={() => navigation.navigate("ForgotPassword", { email })}
+          onPress={() => navigation.navigate("ForgotPassword")}
           style={styles.link}
         />
       </View>
