@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing } from "@/constants/layout";
+import { radii, spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useTheme } from "@/hooks/useTheme";
 import { getVehicleName, jobStatusLabels } from "@/lib/labels";
@@ -13,7 +13,7 @@ import { SpringPressable } from "./SpringPressable";
 
 export function ActiveJobBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, tints } = useTheme();
   const job = useAppStore("job", (state) => state.job);
   if (job === null) return null;
 
@@ -22,7 +22,7 @@ export function ActiveJobBanner(): ReactElement | null {
       aria-label={`Resume job: ${getVehicleName(job)}, ${jobStatusLabels[job.status]}`}
       haptic="impact"
       onPress={() => navigation.navigate("Job")}
-      style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.primary }]}
+      style={[styles.banner, { backgroundColor: tints.primary }]}
     >
       <View style={styles.text}>
         <ActiveJobStatus status={job.status} />
@@ -44,13 +44,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    marginHorizontal: sizes.gutter,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    boxShadow: "0 4px 24px rgba(0, 0, 0, 0.3)",
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    boxShadow: "0 -4px 20px rgba(0, 0, 0, 0.14)",
   },
   text: { flex: 1 },
   chip: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.pill },

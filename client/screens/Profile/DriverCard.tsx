@@ -9,6 +9,8 @@ import { applyOpacity } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { getInitials } from "@/lib/greeting";
 
+const LONG_NAME_LENGTH = 22;
+
 export function DriverCard({ driver }: { driver: Driver }): ReactElement {
   const { colors } = useTheme();
   const { displayName, vanPlate, zone } = driver;
@@ -24,7 +26,10 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
         </AppText>
       </View>
       <View accessible style={styles.text}>
-        <AppText variant="heading" color="onHero">
+        <AppText
+          variant={displayName.length > LONG_NAME_LENGTH ? "subheading" : "heading"}
+          color="onHero"
+        >
           {displayName}
         </AppText>
         <AppText variant="callout" color="onHeroMuted">
