@@ -27,17 +27,35 @@ export function filterJobs(jobs: readonly FinishedJob[], range: TimeRange): Fini
   return jobs.filter((job) => containsTime(range, getEndTime(job)));
 }
 
+/** Binary search in `jobs`, which is ordered by descending end time and then by id. */
+function findInsertionIndex(jobs: readonly FinishedJob[], job: FinishedJob): number {
+  let lowIndex = 0;
+  let highIndex = jobs.length;
+  while (lowIndex < highIndex) {
+    const index = Math.floor((lowIndex + highIndex) / 2);
+    const timeDifference = getEndTime(jobs[index]) - getEndTime(job);
+    if (timeDifference > 0 || (timeDifference === 0 && jobs[index].id > job.id))
+      lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return lowIndex;
+}
+
 /** Returns each job once, newest first. An unchanged job keeps its identity, so its row does not render again. */
 export function applyJobChanges(jobs: readonly FinishedJob[], changes: JobChanges): FinishedJob[] {
-  const jobsById = new Map(jobs.map((job) => [job.id, job]));
-  for (const [jobId, job] of changes) {
-    if (job) jobsById.set(jobId, replaceEqualDeep(jobsById.get(jobId), job));
-    else jobsById.delete(jobId);
+  const previousJobs = new Map(
+    jobs.filter(({ id }) => changes.has(id)).map((job) => [job.id, job]),
+  );
+  const newJobs = jobs.filter(({ id }) => !changes.has(id));
+  for (const job of changes.values()) {
+    if (job)
+      newJobs.splice(
+        findInsertionIndex(newJobs, job),
+        0,
+        replaceEqualDeep(previousJobs.get(job.id), job),
+      );
   }
-  return [...jobsById.values()]
-    .map((job) => ({ job, endTime: getEndTime(job) }))
-    .sort((first, second) => second.endTime - first.endTime)
-    .map(({ job }) => job);
+  return newJobs;
 }
 
 /** Returns the changes that make `serverJobs` the only jobs in `range`. */

@@ -69,7 +69,7 @@ export function JobList({ range, onClearFilter }: JobListProps): ReactElement {
       renderItem={({ item, index, section }) => (
         <CardRow job={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
       )}
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={false}
       initialNumToRender={14}
       windowSize={7}
       onViewableItemsChanged={trackViewedDate}
@@ -103,7 +103,6 @@ export function JobList({ range, onClearFilter }: JobListProps): ReactElement {
 }
 
 function DayHeader({ day: { date, totals }, today }: { day: JobDay; today: string }): ReactElement {
-  const { colors } = useTheme();
   const formatter = useFormatter();
   const detail = totals
     ? `${formatter.formatEnergy(totals.energyKwh)} · ${formatter.formatMoney(totals.earnings, totals.currency)}`
@@ -112,7 +111,7 @@ function DayHeader({ day: { date, totals }, today }: { day: JobDay; today: strin
     <SectionLabel
       title={getDayLabel(date, today, formatter)}
       detail={detail}
-      style={[styles.dayHeader, { backgroundColor: colors.background }]}
+      style={styles.dayHeader}
     />
   );
 }

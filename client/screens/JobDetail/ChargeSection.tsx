@@ -40,8 +40,8 @@ export function ChargeSection({ session, telemetry, isLoading }: ChargeSectionPr
             label: "Duration",
             ...(chargeSeconds === null ? { value: "–" } : getMinutesQuantity(chargeSeconds)),
           },
-          { label: "Car at start", value: formatSoc(session.startSoc) },
-          { label: "Car at end", value: formatSoc(session.endSoc) },
+          { label: "Start battery", value: formatSoc(session.startSoc) },
+          { label: "End battery", value: formatSoc(session.endSoc) },
         ]}
       />
       {points.length > 0 && (

@@ -28,6 +28,8 @@ import {
 import { getLocalJobs } from "./localJobs";
 
 const CACHE_REVISION = 0;
+const SAVE_TASK_NAME = "history.save";
+const SAVE_DELAY_MS = 2000;
 
 export interface DriverHistoryDependencies {
   api: DriverApi;
@@ -59,7 +61,7 @@ export class DriverHistory {
     private readonly dependencies: DriverHistoryDependencies,
   ) {
     this.document = dependencies.persistence.openCache(HISTORY_FORMAT);
-    this.saveTask = new RetryingTask("history.save", dependencies.deadlines, () =>
+    this.saveTask = new RetryingTask(SAVE_TASK_NAME, dependencies.deadlines, () =>
       this.saveCache(),
     );
     this.restoration = this.restoreCache().catch((error: unknown) =>
@@ -79,10 +81,19 @@ export class DriverHistory {
     this.dependencies.stores.history.setState({ freshRanges: [] });
   }
 
+  /** Keeps the requests that are in flight from changing the job. */
+  advanceRevision(jobId: string): void {
+    this.jobRevisions.set(jobId, ++this.lastRevision);
+  }
+
   applyLocalChanges(changes: JobChanges): void {
-    const revision = ++this.lastRevision;
-    for (const jobId of changes.keys()) this.jobRevisions.set(jobId, revision);
+    for (const jobId of changes.keys()) this.advanceRevision(jobId);
     this.updateState(({ jobs }) => ({ jobs: applyJobChanges(jobs, changes) }));
+  }
+
+  /** Saves without the delay that applies while the outbox has entries. */
+  flushCache(): void {
+    void this.saveTask.runTask();
   }
 
   /** Loads the newest weeks of `requestedRange`, at least one page of jobs. */
@@ -145,9 +156,12 @@ export class DriverHistory {
   }
 
   private updateState(change: (state: HistoryState) => Partial<HistoryState>): void {
+    const { deadlines, stores } = this.dependencies;
     if (this.isClosed) return;
-    this.dependencies.stores.history.setState(change);
-    void this.saveTask.runTask();
+    stores.history.setState(change);
+    // A replay of the outbox changes many jobs. One save after it covers them all.
+    if (stores.outbox.getState().entries.length === 0) this.flushCache();
+    else deadlines.setDelay(SAVE_TASK_NAME, SAVE_DELAY_MS, () => this.flushCache());
   }
 
   private async restoreCache(): Promise<void> {

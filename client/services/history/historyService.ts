@@ -46,6 +46,7 @@ export class HistoryService {
 
   subscribeToEvents(): Unsubscribe[] {
     const { device, realtime, stores } = this.dependencies;
+    // Some networks block WebSockets. Other events then replace the socket's messages.
     const isSocketDown = (): boolean => stores.connection.getState().status !== "online";
     return [
       watchStore(
@@ -55,10 +56,11 @@ export class HistoryService {
       ),
       stores.outbox.subscribe(() => this.applyOutbox()),
       realtime.onMessage((message) => this.handleMessage(message)),
-      // Some networks block WebSockets. These two events then replace the socket's messages.
       stores.job.subscribe(({ job }, { job: previousJob }) => {
-        if (previousJob && previousJob.id !== job?.id && isSocketDown())
-          this.refetchJob(previousJob.id);
+        if (!previousJob || previousJob.id === job?.id) return;
+        // A closed job's record is removed on delivery, and the cache is then its only copy.
+        this.history?.flushCache();
+        if (isSocketDown()) this.refetchJob(previousJob.id);
       }),
       device.system.onForegroundChange((isInForeground) => {
         if (isInForeground && isSocketDown()) void this.refreshHistory();
@@ -128,7 +130,8 @@ export class HistoryService {
     for (const [jobId, previousJob] of previousJobs) {
       if (this.localJobs.has(jobId)) continue;
       const job = outbox.unsyncedJobs[jobId] ?? previousJob;
-      changes.set(jobId, isFinishedJob(job) ? job : null);
+      if (job !== previousJob) changes.set(jobId, isFinishedJob(job) ? job : null);
+      this.history.advanceRevision(jobId);
       this.refetchJob(jobId);
     }
     if (changes.size > 0) this.history.applyLocalChanges(changes);
