@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { useIsOffline, useRetryAction } from "@/components/HistoryNotices";
 import type { IconName } from "@/components/Icon";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
@@ -12,6 +11,8 @@ import { Skeleton } from "@/components/Skeleton";
 import type { Tone } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHistoryRetry } from "@/hooks/useHistoryRetry";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { useServices } from "@/hooks/useServices";
 import { getOfferMetricsId } from "@/services/history/driverHistory";
 
@@ -27,7 +28,7 @@ export function MetricRows({
   const { history } = useServices();
   const { formatDuration, formatNumber, formatPercent, locale } = useFormatter();
   const isOffline = useIsOffline();
-  const retryAction = useRetryAction();
+  const retryAction = useHistoryRetry();
   const query = { period: period.kind, date: period.startDate, timeZone: locale.timeZone };
   const { isError, isFetching } = useQuery(history.getOfferMetricsQuery(query));
   const metrics = useAppStore("history", (state) =>

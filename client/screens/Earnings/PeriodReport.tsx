@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { HistoryNotices, LoadFailure } from "@/components/HistoryNotices";
+import { HistoryNotices } from "@/components/HistoryNotices";
 import { JobRow } from "@/components/JobRow";
 import { ListCard } from "@/components/ListCard";
+import { LoadFailure } from "@/components/LoadFailure";
 import { PeriodStepper } from "@/components/PeriodStepper";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SkeletonList } from "@/components/Skeleton";

@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
-import { LoadFailure, useIsOffline, useRetryAction } from "@/components/HistoryNotices";
+import { LoadFailure } from "@/components/LoadFailure";
 import { Notice } from "@/components/Notice";
 import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { spacing } from "@/constants/layout";
+import { useHistoryRetry } from "@/hooks/useHistoryRetry";
+import { useIsOffline } from "@/hooks/useIsOffline";
 
 interface EmptyListProps {
   isLoaded: boolean;
@@ -46,7 +48,7 @@ export function EmptyList({ isLoaded, error, onClearFilter }: EmptyListProps): R
 
 export function NextPage({ error }: { error: Error | null }): ReactElement {
   const isOffline = useIsOffline();
-  const retryAction = useRetryAction();
+  const retryAction = useHistoryRetry();
   if (!error) return <DaySkeleton rowCount={2} label="Loading older jobs" />;
   return isOffline ? (
     <Notice

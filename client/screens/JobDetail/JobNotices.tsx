@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import type { Job } from "@/api/types";
-import { useIsOffline, useRetryAction } from "@/components/HistoryNotices";
 import { Notice } from "@/components/Notice";
 import { useAppStore } from "@/hooks/useAppStore";
+import { useHistoryRetry } from "@/hooks/useHistoryRetry";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { getSyncStatus } from "@/services/history/localJobs";
 
 interface JobNoticesProps {
@@ -16,7 +17,7 @@ interface JobNoticesProps {
 export function JobNotices({ job, isIncomplete }: JobNoticesProps): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const retryAction = useRetryAction();
+  const retryAction = useHistoryRetry();
   const syncStatus = useAppStore("outbox", (state) => getSyncStatus(state.entries, job.id));
 
   return (
