@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { fragmentMessage, MAX_MESSAGE_BYTES, Reassembler } from "./framing";
 

@@ -13,6 +13,7 @@ import { spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
 import type { Formatter } from "@/lib/format";
 
@@ -49,6 +50,7 @@ function createSessionRows(session: ChargeSession, formatter: Formatter): Detail
 export function JobSummaryScreen(): ReactElement | null {
   const { jobs } = useServices();
   const formatter = useFormatter();
+  const isShortScreen = useIsShortScreen();
   const job = useAppStore("job", (state) => state.job);
   const completion = useAsyncAction(() => jobs.completeJob());
   if (!job) return null;
@@ -85,8 +87,9 @@ export function JobSummaryScreen(): ReactElement | null {
           {formatter.formatRate(job.ratePerKwh, job.currency)}
         </AppText>
       </HeroCard>
+      {isShortScreen && <SyncNotice job={job} />}
       {job.session && <DetailRows rows={createSessionRows(job.session, formatter)} />}
-      <SyncNotice job={job} />
+      {!isShortScreen && <SyncNotice job={job} />}
     </Screen>
   );
 }

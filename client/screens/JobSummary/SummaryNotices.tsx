@@ -40,14 +40,15 @@ export function SyncNotice({ job }: { job: Job }): ReactElement | null {
   }
   if (unsentEnd && isOnline)
     return <Notice tone="info" icon="upload-cloud" message="Saved on your phone. Syncing now." />;
-  if (!isOnline)
+  // A failed job has no further write once its end is delivered.
+  if (!isOnline && (unsentEnd || job.status !== "failed"))
     return (
       <Notice
         icon="cloud-off"
         message="You're offline. This job is saved on your phone and will sync later."
       />
     );
-  if (job.isFlagged)
+  if (job.isFlagged && job.session?.isSigned)
     return <Notice tone="info" icon="flag" message="Dispatch will review this meter reading." />;
   return job.status === "failed" ? null : (
     <Notice tone="info" icon="bell" message="The customer has been notified." />

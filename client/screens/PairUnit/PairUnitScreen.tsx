@@ -7,7 +7,6 @@ import { Button } from "@/components/Button";
 import { CallDispatchButton } from "@/components/CallDispatchButton";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { ListCard } from "@/components/ListCard";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionLabel } from "@/components/SectionLabel";
@@ -47,13 +46,6 @@ export function PairUnitScreen(): ReactElement {
   const footer = (
     <>
       <ErrorNotice message={bluetoothFix.errorMessage} />
-      {isBluetoothOn && attempt?.errorCode && (
-        <Notice
-          tone="danger"
-          title="Couldn't pair"
-          message={pairingErrorMessages[attempt.errorCode]}
-        />
-      )}
       {step.fixLabel && <Button label={step.fixLabel} onPress={bluetoothFix.runAction} />}
       {isBluetoothOn && (
         <View style={styles.actions}>
@@ -82,7 +74,7 @@ export function PairUnitScreen(): ReactElement {
           {step.title}
         </AppText>
         <AppText color="textMuted" align="center" style={styles.message}>
-          {step.message}
+          {step.message ?? (attempt?.errorCode && pairingErrorMessages[attempt.errorCode])}
         </AppText>
       </View>
       {hasResults && (
@@ -93,7 +85,7 @@ export function PairUnitScreen(): ReactElement {
               <UnitRow
                 key={result.deviceId}
                 result={result}
-                isPairing={isPairing && attempt.deviceId === result.deviceId}
+                attempt={attempt?.deviceId === result.deviceId ? attempt : null}
                 onPress={isPairing ? undefined : () => void pairUnit(result.deviceId)}
               />
             ))}

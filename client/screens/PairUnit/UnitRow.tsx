@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { ListRow } from "@/components/ListRow";
 import type { ScanResult } from "@/device/bluetooth";
 import { useTheme } from "@/hooks/useTheme";
+import type { UnitState } from "@/stores/unitStore";
 
 const BAR_HEIGHTS = [6, 10, 14, 18];
 const SIGNAL_LEVELS = [
@@ -16,19 +17,18 @@ const UNKNOWN_SIGNAL = { barCount: 0, label: "Signal unknown" };
 
 interface UnitRowProps {
   result: ScanResult;
-  isPairing: boolean;
+  /** The latest pairing attempt, if it was with this unit. */
+  attempt: UnitState["pairingAttempt"];
   /** Omitted while any unit is being paired. */
   onPress?: () => void;
 }
 
-export function UnitRow({
-  result: { name, rssi },
-  isPairing,
-  onPress,
-}: UnitRowProps): ReactElement {
+export function UnitRow({ result: { name, rssi }, attempt, onPress }: UnitRowProps): ReactElement {
   const { colors } = useTheme();
   const signal =
     SIGNAL_LEVELS.find(({ minRssi }) => rssi !== null && rssi >= minRssi) ?? UNKNOWN_SIGNAL;
+  const isPairing = attempt?.errorCode === null;
+  const attemptLabel = isPairing ? "Pairing…" : "Not paired";
   const signalBars = (
     <View aria-hidden style={styles.bars}>
       {BAR_HEIGHTS.map((height, index) => (
@@ -48,7 +48,8 @@ export function UnitRow({
       icon="battery-charging"
       tone="info"
       title={name ?? "Charging unit"}
-      subtitle={isPairing ? "Pairing…" : signal.label}
+      subtitle={attempt ? attemptLabel : signal.label}
+      subtitleColor={attempt?.errorCode ? "danger" : "textMuted"}
       trailing={isPairing ? <ActivityIndicator aria-hidden color={colors.info} /> : signalBars}
       onPress={onPress}
     />

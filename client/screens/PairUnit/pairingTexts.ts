@@ -4,7 +4,8 @@ import type { ScanRadarProps } from "./ScanRadar";
 
 interface PairingStep extends Pick<ScanRadarProps, "icon" | "tone"> {
   title: string;
-  message: string;
+  /** Absent if the message depends on the pairing error. */
+  message?: string;
   /** The label of the button that enables Bluetooth. */
   fixLabel?: string;
 }
@@ -41,7 +42,7 @@ const STEPS = {
     icon: "bluetooth",
     tone: "info",
     title: "Looking for units",
-    message: "Switch your unit on and stand next to the van.",
+    message: "Switch your unit on and stay close to it.",
   },
   found: {
     icon: "bluetooth",
@@ -55,6 +56,7 @@ const STEPS = {
     title: "Pairing",
     message: "If your phone asks to pair, accept it.",
   },
+  refused: { icon: "alert-circle", tone: "danger", title: "Couldn't pair" },
   finished: {
     icon: "search",
     tone: "warning",
@@ -85,7 +87,7 @@ export function selectPairingStep({
   scanState,
 }: UnitState): PairingStep {
   if (bluetoothState !== "on") return STEPS[bluetoothState];
-  if (pairingAttempt?.errorCode === null) return STEPS.pairing;
+  if (pairingAttempt) return pairingAttempt.errorCode ? STEPS.refused : STEPS.pairing;
   if (scanResults.length > 0) return STEPS.found;
   return STEPS[scanState === "idle" ? "scanning" : scanState];
 }

@@ -47,7 +47,7 @@ export function StartActions(): ReactElement {
       <ConnectRow>
         <Button
           label={isStarting ? "Starting" : "Start"}
-          icon="zap"
+          icon={blocker === "not_connected" ? undefined : "zap"}
           isDisabled={blocker !== null}
           isPending={isStarting}
           accessibilityHint={blocker ? BLOCKER_HINTS[blocker] : undefined}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Glow } from "@/components/Glow";
+import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { VehicleCard } from "@/components/VehicleCard";
 import { useAppStore } from "@/hooks/useAppStore";
@@ -16,7 +17,7 @@ import { StartChecklist } from "./StartChecklist";
 import { StartErrorNotice } from "./StartErrorNotice";
 
 const COMPACT_GAUGE_SIZE = 176;
-const GAUGE_HEIGHT_FRACTIONS = { beforeStart: 0.22, charging: 0.31 };
+const GAUGE_HEIGHT_FRACTION = 0.31;
 const GLOW_SIZE = 560;
 
 export function SessionControlScreen(): ReactElement | null {
@@ -44,17 +45,13 @@ export function SessionControlScreen(): ReactElement | null {
       <Screen header={header} footer={<StartActions />}>
         <LinkBanner hasStarted={false} />
         {startErrorCode !== null && <StartErrorNotice code={startErrorCode} />}
-        <VehicleCard vehicle={job} />
-        {hasRoomForGauge && (
-          <ChargeGauge
-            job={job}
-            size={Math.max(
-              COMPACT_GAUGE_SIZE,
-              Math.round(height * GAUGE_HEIGHT_FRACTIONS.beforeStart),
-            )}
-          />
-        )}
+        {!isShortScreen && <VehicleCard vehicle={job} />}
+        {hasRoomForGauge && <ChargeGauge job={job} size={COMPACT_GAUGE_SIZE} />}
         <StartChecklist />
+        {isShortScreen && <VehicleCard vehicle={job} />}
+        {job.parkingNote !== "" && (
+          <Notice tone="neutral" icon="map-pin" message={job.parkingNote} />
+        )}
       </Screen>
     );
   }
@@ -76,7 +73,7 @@ export function SessionControlScreen(): ReactElement | null {
       {!isShortScreen && <VehicleCard vehicle={job} />}
       <ChargeGauge
         job={job}
-        size={isCompact ? COMPACT_GAUGE_SIZE : Math.round(height * GAUGE_HEIGHT_FRACTIONS.charging)}
+        size={isCompact ? COMPACT_GAUGE_SIZE : Math.round(height * GAUGE_HEIGHT_FRACTION)}
       />
       <LiveStats />
       {isShortScreen && <VehicleCard vehicle={job} />}

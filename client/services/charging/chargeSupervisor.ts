@@ -8,10 +8,10 @@ import type { UnitClient } from "@/unit/UnitClient";
 import { ChargeLedger, hasEnded, type LedgerEntry } from "./chargeLedger";
 import type { ChargingDependencies } from "./dependencies";
 import { ReconnectWindow } from "./reconnectWindow";
+import { adoptJobSession, adoptUnitSession } from "./sessionAdoption";
 import { SessionRecorder } from "./sessionRecorder";
 import { getStartBlocker } from "./startBlocker";
 import { getMinuteIndex } from "./telemetry";
-import { SAVE_INTERVAL_MS } from "./telemetryLog";
 
 const RECONCILE_KEY = "charge.reconcile";
 /** The delay after the last reading, or after a failed operation, until the unit is asked again. */
@@ -60,17 +60,17 @@ export class ChargeSupervisor {
   /** Compares every entry with the unit's state, or opens its reconnect window if there is no link. */
   reconcileEntries(): Promise<void> {
     return this.runOperation(async () => {
-      await this.adoptJobSession();
+      await this.adoptSession();
       // Newest first: a running session must reach the unit before its link-loss stop.
       for (const entry of [...this.ledger.entries].reverse()) {
-        await this.runWithClient(entry, (client) => this.reconcileEntry(entry, client));
+        await this.runWithClient(entry.unitId, (client) => this.reconcileEntry(entry, client));
       }
     });
   }
 
   handleLinkLoss(): void {
-    for (const entry of this.ledger.entries)
-      this.awaitReconnection(entry, this.dependencies.device.clock.getTime());
+    const now = this.dependencies.device.clock.getTime();
+    for (const entry of this.ledger.entries) this.reconnectWindow.openWindow(entry, now);
   }
 
   handleUnitEvent(event: UnitEvent): void {
@@ -106,13 +106,8 @@ export class ChargeSupervisor {
     const { device, stores } = this.dependencies;
     const { job, unitToken } = stores.job.getState();
     const unit = stores.unit.getState();
-    if (
-      job?.status !== "on_site" ||
-      this.ledger.findEntry(job.id) ||
-      !unit.pairing ||
-      getStartBlocker(unit)
-    )
-      return;
+    if (job?.status !== "on_site" || this.ledger.findEntry(job.id)) return;
+    if (!unit.pairing || getStartBlocker(unit)) return;
     this.setStartError(unitToken ? null : "no_token");
     if (!unitToken) return;
     const entry = await this.ledger
@@ -127,7 +122,7 @@ export class ChargeSupervisor {
         this.setStartError("storage_failed");
         throw error;
       });
-    await this.runWithClient(entry, async (client) => {
+    await this.runWithClient(entry.unitId, async (client) => {
       const session = await client
         .startSession(job.id, entry.sessionId, unitToken)
         .catch((error: unknown) => {
@@ -167,25 +162,15 @@ export class ChargeSupervisor {
     await this.reconcileEntry(entry, client);
   }
 
-  /** Covers a new phone, and a crash between the job's write and the ledger's. */
-  private async adoptJobSession(): Promise<void> {
+  private async adoptSession(): Promise<void> {
     const { job } = this.dependencies.stores.job.getState();
-    if (!job?.session) return;
-    const { id, unitId, startedAt, endedAt, meterStartWh, startSoc } = job.session;
-    const entry = this.ledger.findEntry(job.id);
-    if (entry && endedAt && !hasEnded(entry))
-      this.ledger.updateEntry(entry, { stage: "ended", reconnectDeadline: null });
-    if (entry || endedAt) return;
-    const start = { startedAt: Date.parse(startedAt), meterStartWh, startSoc };
-    await this.ledger.addEntry({ jobId: job.id, unitId, sessionId: id, stage: "adopted", start });
-  }
-
-  /** An adopted session may be running well under another phone, so only Stop can make it fail. */
-  private awaitReconnection(entry: LedgerEntry, linkLostAt: number): void {
-    const { stage, isStopRequested } = entry;
-    if (this.isStopped) return;
-    if (stage === "starting" || stage === "running" || (stage === "adopted" && isStopRequested)) {
-      this.reconnectWindow.openWindow(entry, linkLostAt);
+    const unitId = this.dependencies.stores.unit.getState().pairing?.unitId;
+    if (job?.status === "on_site" && unitId) {
+      await this.runWithClient(unitId, (client) =>
+        adoptUnitSession(this.ledger, client, job.id, unitId),
+      );
+    } else if (job) {
+      await adoptJobSession(this.ledger, job);
     }
   }
 
@@ -200,26 +185,22 @@ export class ChargeSupervisor {
   }
 
   private async runWithClient(
-    entry: LedgerEntry,
+    unitId: string,
     sendCommands: (client: UnitClient) => Promise<void>,
   ): Promise<void> {
     const { link } = this.dependencies.unit;
-    const client = link.getClient(entry.unitId);
-    if (!client) return this.awaitReconnection(entry, this.estimateLinkLossTime(entry));
+    const client = link.getClient(unitId);
+    if (this.isStopped) return;
+    if (!client) {
+      const entries = this.ledger.entries.filter((entry) => entry.unitId === unitId);
+      return entries.forEach((entry) => this.reconnectWindow.openWindow(entry));
+    }
     try {
       await sendCommands(client);
     } catch (error) {
       if (!(error instanceof LinkError)) throw error;
       if (!client.isClosed) link.reconnect();
     }
-  }
-
-  /** A killed app stores no deadline, and its last stored sample is the best evidence. */
-  private estimateLinkLossTime(entry: LedgerEntry): number {
-    const sample = this.ledger.getLog(entry).latestSample;
-    return entry.start && sample
-      ? entry.start.startedAt + sample.elapsedMs + SAVE_INTERVAL_MS
-      : this.dependencies.device.clock.getTime();
   }
 
   private reportMissingResponse(entry: LedgerEntry): void {

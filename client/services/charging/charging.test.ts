@@ -115,6 +115,26 @@ describe("end", () => {
     expect(app.getState("charge").fault).toBe("reserve_reached");
   });
 
+  test("a stop reading below the start reading is flagged and paid by the last sample", async () => {
+    app.unit.plugCable({ maxPowerKw: 36 });
+    app.unit.setSpeedFactor(60);
+    const { id } = await app.startCharge();
+    await app.clock.advanceTime(13_000);
+    const snapshot = JSON.parse(app.unit.saveState());
+    snapshot.unit.sessions[0].deliveredWh = 120 - snapshot.unit.sessions[0].meterStartWh;
+    app.unit.restoreState(JSON.stringify(snapshot));
+    await app.clock.advanceTime(2000);
+
+    await app.services.charging.stopCharge();
+    await app.clock.advanceTime(0);
+
+    expect(app.server.getJob(id)).toMatchObject({
+      energyKwh: "7.200",
+      earnings: "3.24",
+      isFlagged: true,
+    });
+  });
+
   test("a phone clock that changes during the charge does not change its duration", async () => {
     await app.startCharge();
     await app.clock.advanceTime(10_000);

@@ -30,7 +30,7 @@ export class ChargingService {
       }),
       watchStore(
         stores.job,
-        (state) => state.job?.session?.id,
+        (state) => state.job?.status,
         () => void this.supervisor?.reconcileEntries(),
       ),
       watchStore(

@@ -3,8 +3,14 @@ import { LINK_LOSS_TIMEOUT_MS } from "@/unit/messages";
 import { alertLinkLoss } from "./chargeAlerts";
 import type { ChargeLedger, LedgerEntry } from "./chargeLedger";
 import type { ChargingDependencies } from "./dependencies";
+import { SAVE_INTERVAL_MS } from "./telemetryLog";
 
 const LATE_DEADLINE_MS = 2_000;
+
+/** An adopted session may be running well under another phone, so only Stop can make it fail. */
+function canTimeOut({ stage, isStopRequested }: LedgerEntry): boolean {
+  return stage === "starting" || stage === "running" || (stage === "adopted" && isStopRequested);
+}
 
 /** The 60 s that a session may go without a link, kept as a stored deadline. */
 export class ReconnectWindow {
@@ -15,7 +21,8 @@ export class ReconnectWindow {
   ) {}
 
   /** Never extends a window that is already open. A response of the unit closes it. */
-  openWindow(entry: LedgerEntry, linkLostAt: number): void {
+  openWindow(entry: LedgerEntry, linkLostAt = this.estimateLinkLossTime(entry)): void {
+    if (!canTimeOut(entry)) return;
     const { deadlines, device } = this.dependencies;
     const isNew = entry.reconnectDeadline === null;
     // The upper bound covers a phone clock that was set back.
@@ -32,6 +39,14 @@ export class ReconnectWindow {
       () => void this.handleDeadline(entry, deadline),
     );
     if (isNew) void this.alertUnlessReconnected(entry);
+  }
+
+  /** A killed app stores no deadline, and its last stored sample is the best evidence. */
+  private estimateLinkLossTime(entry: LedgerEntry): number {
+    const sample = this.ledger.getLog(entry).latestSample;
+    return entry.start && sample
+      ? entry.start.startedAt + sample.elapsedMs + SAVE_INTERVAL_MS
+      : this.dependencies.device.clock.getTime();
   }
 
   private async alertUnlessReconnected(entry: LedgerEntry): Promise<void> {

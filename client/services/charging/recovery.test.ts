@@ -200,6 +200,18 @@ describe("a second phone", () => {
     expect(phone.getActiveJob().session.endReason).toBe("manual");
   });
 
+  test("recovers a session that the first phone started offline", async () => {
+    await app.setAirplaneMode(true);
+    const phone = await signInOnSecondPhone([app.unit]);
+    app.services.stop();
+    app.unit.setSpeedFactor(600);
+
+    await app.clock.advanceTime(10_000);
+
+    expectServerToMatchMeter();
+    expect(phone.getActiveJob().status).toBe("charged");
+  });
+
   test("does not fail a session that it has never reached", async () => {
     await signInOnSecondPhone([]);
 

@@ -1,4 +1,5 @@
 import type { Device } from "@/device";
+import { logFailure } from "@/lib/background";
 import { Emitter } from "@/lib/emitter";
 import type { Deadlines } from "@/services/deadlines";
 import type { UnitStore } from "@/stores/unitStore";
@@ -84,7 +85,11 @@ export class UnitLink {
     const startedAt = device.clock.getTime();
     await this.waitForBluetoothState();
     const wasBluetoothOn = store.getState().bluetoothState === "on";
-    if (wasBluetoothOn && this.isTarget(unitId)) await this.openConnection(unitId);
+    if (wasBluetoothOn && this.isTarget(unitId)) {
+      await this.openConnection(unitId).catch((error: unknown) =>
+        logFailure("Connecting to the unit", error),
+      );
+    }
     this.attempt = null;
 
     if (!this.isTarget(unitId)) void this.connect();
