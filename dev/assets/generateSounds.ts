@@ -28,7 +28,7 @@ const MELODIES: Record<string, Note[]> = {
     [0.2, 74],
     [0.4, 69],
   ],
-  "charge-ended": [
+  charge_ended: [
     [0, 72],
     [0.12, 76],
     [0.24, 79],

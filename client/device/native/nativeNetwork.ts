@@ -9,10 +9,18 @@ export const nativeNetwork: Network = {
 
   openSocket(url, listener) {
     const socket = new WebSocket(url);
-    socket.onopen = () => listener.onOpen();
+    let isCloseRequested = false;
+    // Android ignores `close` during the handshake, and the socket then opens.
+    socket.onopen = () => (isCloseRequested ? socket.close() : listener.onOpen());
     socket.onmessage = (event) => listener.onMessage(String(event.data));
     socket.onclose = (event) => listener.onClose(event.code);
-    return socket;
+    return {
+      send: (text) => socket.send(text),
+      close() {
+        isCloseRequested = true;
+        socket.close();
+      },
+    };
   },
 
   onConnectivityChange(listener) {
