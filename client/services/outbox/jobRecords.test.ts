@@ -3,6 +3,9 @@ import { createTestApp } from "../../../dev/testing/createTestApp";
 import { queueOfflineWrites } from "../../../dev/testing/queueOfflineWrites";
 import storedRecordV1 from "./jobRecord.v1.json";
 
+// Two tests simulate hours of charging or dozens of restarts.
+jest.setTimeout(180_000);
+
 let app;
 
 beforeEach(async () => {
@@ -201,17 +204,20 @@ test("oversized storage row: eight unsent 40-minute charges store no value over 
   ).toBeLessThan(100);
 });
 
-test("replaying 1,000 writes costs at most 12 times the requests and stored bytes of 100", async () => {
+test("replaying 1,000 writes costs at most 12 times the requests and stored bytes of 100, and few store updates", async () => {
   async function measureReplay(writeCount) {
     app = await createTestApp();
     await app.signIn();
     await queueOfflineWrites(app, writeCount);
     expect(app.getState("outbox").entries).toHaveLength(writeCount);
     const setItem = jest.spyOn(app.device.storage, "setItem");
+    let publishedEntryCount = 0;
+    app.services.stores.outbox.subscribe(({ entries }) => (publishedEntryCount += entries.length));
     app.faults.requests.length = 0;
     await app.setAirplaneMode(false);
     expect(app.getState("outbox").entries).toEqual([]);
     return {
+      publishedEntryCount,
       requestCount: app.faults.requests.length,
       byteCount: setItem.mock.calls.reduce((sum, [, value]) => sum + value.length, 0),
     };
@@ -220,5 +226,14 @@ test("replaying 1,000 writes costs at most 12 times the requests and stored byte
   const small = await measureReplay(100);
   const large = await measureReplay(1_000);
   expect(large.requestCount).toBeLessThanOrEqual(12 * small.requestCount);
+  expect(large.publishedEntryCount).toBeLessThanOrEqual(20 * 1_000);
   expect(large.byteCount).toBeLessThanOrEqual(12 * small.byteCount);
+});
+
+test("a long replay that is interrupted shows exactly the remaining writes", async () => {
+  await app.signIn();
+  await queueOfflineWrites(app, 100);
+  app.faults.loseRequests("POST /sessions/:id/end");
+  await app.setAirplaneMode(false);
+  expect(app.getState("outbox").entries).toHaveLength(99);
 });

@@ -12,6 +12,9 @@ import type { Persistence } from "../persistence";
 import { RetryingTask } from "../retryingTask";
 import { getJobRecordFormat, JOB_RECORD_PREFIX, type JobRecord } from "./jobRecord";
 
+/** Rebuilding the outbox store costs its length, so a long replay does it once per 5% of the queue. */
+const PUBLISH_FRACTION = 0.05;
+
 interface Dependencies {
   clock: Clock;
   deadlines: Scheduler;
@@ -33,6 +36,7 @@ export class JobRecords {
   private readonly readTask: RetryingTask;
   private loaded: DriverRecords | null = null;
   private changeCount = 0;
+  private unpublishedChangeCount = 0;
 
   /** Fires after stored records were read, which a storage failure can delay beyond `loadRecords`. */
   readonly onLoaded = this.loads.subscribe;
@@ -77,11 +81,15 @@ export class JobRecords {
   /**
    * Stores the result of `change`, which gets the current record or an empty one. Changes run one at
    * a time. A record that is inactive and has no entries is removed. Rejects, with nothing changed,
-   * if the storage write fails.
+   * if the storage write fails. With `isBatched` the outbox store may lag until `finishBatch`.
    */
-  updateRecord(jobId: string, change: (record: JobRecord) => JobRecord): Promise<void> {
+  updateRecord(
+    jobId: string,
+    change: (record: JobRecord) => JobRecord,
+    { isBatched = false } = {},
+  ): Promise<void> {
     const { loaded } = this;
-    const { clock, persistence } = this.dependencies;
+    const { clock, persistence, stores } = this.dependencies;
     return this.queue.enqueueOperation(async () => {
       if (!loaded) throw new AbortedError(`No driver is signed in to own job ${jobId}`);
       if (loaded.unreadJobIds.has(jobId)) await this.readRecord(loaded, jobId);
@@ -104,8 +112,16 @@ export class JobRecords {
         await document.removeValue();
         loaded.records.delete(jobId);
       }
-      this.publishRecords();
+      this.changeCount += 1;
+      this.unpublishedChangeCount += 1;
+      const batchSize = stores.outbox.getState().entries.length * PUBLISH_FRACTION;
+      if (!isBatched || record.isActive || this.unpublishedChangeCount >= batchSize)
+        this.publishRecords();
     });
+  }
+
+  finishBatch(): void {
+    if (this.unpublishedChangeCount > 0) this.publishRecords();
   }
 
   /** One record that fails to read does not keep the others from loading. */
@@ -139,6 +155,7 @@ export class JobRecords {
     }
     const activeRecord = records.find((record) => record.isActive);
     this.changeCount += 1;
+    this.unpublishedChangeCount = 0;
     stores.outbox.setState(outboxState);
     stores.job.setState({
       job: activeRecord?.job ?? null,

@@ -45,7 +45,7 @@ export class OutboxService {
 
   constructor(private readonly dependencies: Dependencies) {
     this.flushTask = new RetryingTask("outbox.flush", dependencies.deadlines, () =>
-      this.sendAllEntries(),
+      this.sendAllEntries().finally(() => dependencies.records.finishBatch()),
     );
   }
 
@@ -143,10 +143,14 @@ export class OutboxService {
   }
 
   private async markDelivered(entry: OutboxEntry, serverJob: Job | null): Promise<void> {
-    await this.dependencies.records.updateRecord(entry.jobId, (record) => {
-      const remainder = { ...record, entries: removeSentEntry(record.entries, entry) };
-      return serverJob ? mergeServerJob(remainder, serverJob) : remainder;
-    });
+    await this.dependencies.records.updateRecord(
+      entry.jobId,
+      (record) => {
+        const remainder = { ...record, entries: removeSentEntry(record.entries, entry) };
+        return serverJob ? mergeServerJob(remainder, serverJob) : remainder;
+      },
+      { isBatched: true },
+    );
     this.deliveries.emit(entry);
   }
 
