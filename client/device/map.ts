@@ -24,7 +24,7 @@ export interface MapViewProps {
   route: MeasuredLine | null;
   /** The part of `route` before this distance is not drawn. */
   travelledM: number;
-  /** Draws a dashed line from `driver` to `destination`. */
+  /** Draws a dashed line from `driver` to the rest of `route`, or to `destination` if there is no route. */
   hasStraightLine: boolean;
   cameraMode: CameraMode;
   insets: MapInsets;

@@ -14,10 +14,6 @@ async function getPointInZone(page: Page, lat: number, lng: number): Promise<Coo
   return { lat: centre.lat + lat, lng: centre.lng + lng };
 }
 
-async function moveVan(page: Page, lat: number, lng: number): Promise<void> {
-  await page.evaluate((point) => world.moveVan(point), await getPointInZone(page, lat, lng));
-}
-
 /** Puts the van `distanceM` before the first manoeuvre whose type matches `typePattern`. */
 async function approachManeuver(page: Page, typePattern: RegExp, distanceM: number): Promise<void> {
   await page.waitForFunction(() => world.services.stores.guidance.getState().status === "guiding");
@@ -67,7 +63,7 @@ test("guidance", async ({ app, page }) => {
 
   await approachManeuver(page, /arrive/, 60);
   await expect(app.getText("Arriving")).toBeVisible();
-  await captureMap(page, "navigation-arriving");
+  await captureMap(page, "navigation-arriving", { isDense: true });
 
   await page.evaluate(() => world.cancelRequest());
   await expect(app.getText("Cancelled by the customer")).toBeVisible();
@@ -134,7 +130,10 @@ test("guidance without a route", async ({ app, page }) => {
   await page.unroute(ROUTE_URL);
   await approachManeuver(page, /left|right/, 100);
   await page.route(ROUTE_URL, () => undefined);
-  await moveVan(page, -0.0008, 0.0008);
+  await page.evaluate(() => {
+    const { lat, lng } = world.van.position!;
+    return world.moveVan({ lat: lat - 0.0008, lng: lng + 0.0009 });
+  });
   await capturePendingRequest("Rerouting", "navigation-rerouting");
 
   await expect(app.getText("Head to the route")).toBeVisible();

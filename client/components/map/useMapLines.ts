@@ -2,12 +2,11 @@ import { useMemo, useState } from "react";
 
 import type { MapViewProps } from "@/device/map";
 import { type Coordinate, getDistanceM } from "@/lib/geo";
-import { sliceLine } from "@/lib/polyline";
+import { getPointAtDistance, sliceLine } from "@/lib/polyline";
 
 const SECTION_LENGTH_M = 250;
 const OVERVIEW_STEP_M = 50;
-/** A vehicle further than this from the end of the route is joined to it by a dashed line. */
-const MIN_CONNECTOR_LENGTH_M = 12;
+const MIN_DASHED_LENGTH_M = 12;
 const NO_COORDINATES: Coordinate[] = [];
 
 export interface MapLines {
@@ -15,6 +14,7 @@ export interface MapLines {
   nearRoute: Coordinate[];
   /** The rest of the route. */
   farRoute: Coordinate[];
+  /** The driver's straight line, or else the gap between the end of the route and the vehicle. */
   dashedLine: Coordinate[];
   /** What the overview fits. It follows the driver in steps of OVERVIEW_STEP_M, not with every fix. */
   overview: Coordinate[];
@@ -65,15 +65,17 @@ export function useMapLines({
     [overviewOrigin, route, sectionEndM, destination],
   );
 
-  const dashStart = hasStraightLine ? driver : (route?.coordinates.at(-1) ?? null);
-  const dashedLine = useMemo(
-    () =>
-      dashStart !== null && getDistanceM(dashStart, destination) > MIN_CONNECTOR_LENGTH_M
-        ? // It starts at the destination, which keeps the dashes still while the driver moves.
-          [destination, dashStart]
-        : NO_COORDINATES,
-    [dashStart, destination],
+  const rejoinPoint = useMemo(
+    () => route && getPointAtDistance(route, travelledM),
+    [route, travelledM],
   );
+  const dashStart = hasStraightLine ? driver : (route?.coordinates.at(-1) ?? null);
+  const dashEnd = hasStraightLine ? (rejoinPoint ?? destination) : destination;
+  const dashedLine = useMemo(() => {
+    const isVisible = dashStart !== null && getDistanceM(dashStart, dashEnd) > MIN_DASHED_LENGTH_M;
+    // Drawing it from its fixed end keeps the dashes still while the driver moves.
+    return isVisible ? [dashEnd, dashStart] : NO_COORDINATES;
+  }, [dashStart, dashEnd]);
 
   return { nearRoute, farRoute, dashedLine, overview };
 }

@@ -17,7 +17,10 @@ export const GuidanceMap = memo(function GuidanceMap({
   const driver = useAppStore("guidance", (state) => state.position);
   const route = useAppStore("guidance", (state) => state.route);
   const travelledM = useAppStore("guidance", (state) => state.progress?.travelledM ?? 0);
-  const hasStraightLine = useAppStore("guidance", (state) => state.status === "straightLine");
+  const hasStraightLine = useAppStore(
+    "guidance",
+    ({ status }) => status === "straightLine" || status === "offRoute",
+  );
 
   return (
     <MapView

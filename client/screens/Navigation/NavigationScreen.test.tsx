@@ -96,7 +96,7 @@ test("leaving the route shows that a new one is on its way", async () => {
   expect(screen.getByText("Rerouting")).toBeOnTheScreen();
 });
 
-test("off the route and offline, the route stays on the map", async () => {
+test("off the route and offline, the map keeps the route and points back to it", async () => {
   const { app, getMapProps } = await openNavigation();
 
   await runStep(() => app.setAirplaneMode(true));
@@ -104,7 +104,7 @@ test("off the route and offline, the route stays on the map", async () => {
 
   expect(screen.getByText("Head to the route")).toBeOnTheScreen();
   expect(screen.getByText("Offline · route saved")).toBeOnTheScreen();
-  expect(getMapProps().route).not.toBeNull();
+  expect(getMapProps()).toMatchObject({ route: expect.anything(), hasStraightLine: true });
 });
 
 test("an inaccurate fix shows a warning", async () => {

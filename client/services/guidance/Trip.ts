@@ -118,10 +118,13 @@ export class Trip {
       if (this.current?.isOffRoute && !isInaccurate) this.loader.requestReroute(fix);
     }
 
+    const status = this.getStatus();
+    if (status === "offRoute") this.voice.announceOffRoute();
+
     const progress = this.current?.progress ?? null;
     const origin = this.position ?? progress?.point;
     stores.guidance.setState({
-      status: this.getStatus(),
+      status,
       route: this.current?.route ?? null,
       progress,
       position: this.position,

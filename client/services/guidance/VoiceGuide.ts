@@ -10,6 +10,7 @@ import type { GuidanceDependencies } from "./dependencies";
 export class VoiceGuide {
   private route: GuidedRoute | null = null;
   private history: Announcement[] = [];
+  private isOffRouteAnnounced = false;
 
   constructor(private readonly dependencies: Pick<GuidanceDependencies, "device" | "stores">) {}
 
@@ -19,15 +20,29 @@ export class VoiceGuide {
       this.history = [];
     }
     if (progress.offsetM > OFF_ROUTE_DISTANCE_M) return;
+    this.isOffRouteAnnounced = false;
     const announcement = findDueAnnouncement(route, progress, fix, this.history);
     if (announcement === null) return;
     // A muted announcement is recorded too, so that unmuting does not replay it.
     this.history.push(announcement);
 
     const { device, stores } = this.dependencies;
-    const settings = stores.settings.getState();
-    if (!settings.isVoiceEnabled) return;
-    const { distanceUnit } = resolveLocale(device.system.getLocale(), settings.distanceUnit);
-    device.speech.speakText(formatAnnouncement(route, announcement, distanceUnit));
+    const { distanceUnit } = resolveLocale(
+      device.system.getLocale(),
+      stores.settings.getState().distanceUnit,
+    );
+    this.speakUnlessMuted(formatAnnouncement(route, announcement, distanceUnit));
+  }
+
+  /** Explains the silence to a driver who cannot see the screen, once until the route is rejoined. */
+  announceOffRoute(): void {
+    if (!this.isOffRouteAnnounced)
+      this.speakUnlessMuted("You're off the route. Head to it to get directions.");
+    this.isOffRouteAnnounced = true;
+  }
+
+  private speakUnlessMuted(text: string): void {
+    const { device, stores } = this.dependencies;
+    if (stores.settings.getState().isVoiceEnabled) device.speech.speakText(text);
   }
 }

@@ -70,6 +70,17 @@ describe("voice", () => {
     expect(app.device.speech.spokenTexts).toEqual(["Drive along Mill Street."]);
   });
 
+  test("says once that the driver is off the route when no new route loads", async () => {
+    const app = await startTrip();
+    await app.setAirplaneMode(true);
+
+    for (let second = 0; second < 20; second += 1) await driveTo(app, 80 + second * 15, 300);
+
+    expect(app.device.speech.spokenTexts.slice(1)).toEqual([
+      "You're off the route. Head to it to get directions.",
+    ]);
+  });
+
   test("skips the turns that were passed in a tunnel", async () => {
     const app = await startTrip();
 
