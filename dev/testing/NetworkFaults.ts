@@ -25,7 +25,7 @@ type Restore = () => void;
 
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/;
 
-function createNetworkError(): AxiosError {
+export function createNetworkError(): AxiosError {
   return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
 }
 
