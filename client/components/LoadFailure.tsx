@@ -19,8 +19,8 @@ export function LoadFailure({ subject, error }: LoadFailureProps): ReactElement 
     <EmptyState
       icon="cloud-off"
       tone="warning"
-      title="You're offline"
-      message="This isn't saved on your phone. It will load when you're back online."
+      title="Not saved on your phone"
+      message="This will load when you're back online."
       action={retryAction}
     />
   ) : (

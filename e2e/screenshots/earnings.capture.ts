@@ -26,8 +26,8 @@ test("Earnings with weeks of jobs", async ({ app, page }) => {
   await app.setConditions({ isAirplaneMode: true });
   await expect(app.getText("Showing saved jobs")).toBeVisible();
   await captureState(page, "earnings-offline");
-  await app.getButton("Previous week").click({ clickCount: 4, delay: 100 });
-  await expect(app.getText("This isn't saved on your phone")).toBeVisible();
+  for (let step = 0; step < 4; step += 1) await app.getButton("Previous week").click();
+  await expect(app.getText("Not saved on your phone")).toBeVisible();
   await captureState(page, "earnings-offline-not-saved");
 
   await page.route(JOB_LIST_URL, () => undefined);

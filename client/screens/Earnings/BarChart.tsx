@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row" },
   column: { flex: 1, paddingTop: LABEL_HEIGHT },
   valueLabel: { position: "absolute", left: -spacing.lg, right: -spacing.lg },
-  axisLabel: { marginTop: spacing.xs, fontSize: 12 },
+  axisLabel: { marginTop: spacing.xs, marginHorizontal: -spacing.md },
   emptyMessage: { justifyContent: "center", paddingBottom: LABEL_HEIGHT },
   skeleton: {
     alignItems: "flex-end",

@@ -21,8 +21,8 @@ import { MetricRows } from "./MetricRows";
 import { getAdjacentDate, labelBar, type Period, type PeriodKind } from "./period";
 import { PeriodHeading } from "./PeriodHeading";
 
-const EARNINGS_CHART_HEIGHT = 96;
-const ENERGY_CHART_HEIGHT = 56;
+const EARNINGS_CHART_HEIGHT = 88;
+const ENERGY_CHART_HEIGHT = 48;
 
 interface PeriodReportProps {
   period: Period;
@@ -40,7 +40,7 @@ export function PeriodReport({ period, today, onOpenPeriod }: PeriodReportProps)
   const createBars = kind === "week" ? createWeekBars : createDayBars;
   const bars = totals
     ? createBars({ jobs, startDate, currency: totals.currency, timeZone: locale.timeZone }).map(
-        (bar) => labelBar(bar, kind, formatter),
+        (bar, index) => labelBar(bar, index, kind, formatter),
       )
     : [];
   const hasJobs = totals !== undefined && jobs.length > 0;
@@ -56,7 +56,7 @@ export function PeriodReport({ period, today, onOpenPeriod }: PeriodReportProps)
 
   return (
     <>
-      {totals && <HistoryNotices error={error} />}
+      <HistoryNotices error={totals ? error : null} />
       <Card style={styles.card}>
         <View style={styles.stepper}>
           <PeriodStepper

@@ -10,7 +10,7 @@ export interface Period extends DateRange {
 }
 
 export interface LabelledBar extends Bar {
-  /** Shown under the bar: "T" or "9 AM". */
+  /** Shown under the bar: "T" or "9 AM". Every second hour has none, so that the others fit. */
   axisLabel: string;
   /** "Thu, Jan 7" or "9 AM – 11 AM". */
   name: string;
@@ -29,6 +29,7 @@ export function getAdjacentDate({ startDate, endDate }: Period, step: 1 | -1): s
 
 export function labelBar(
   bar: Bar,
+  index: number,
   kind: PeriodKind,
   { formatCalendarDate, formatDate }: Formatter,
 ): LabelledBar {
@@ -40,5 +41,9 @@ export function labelBar(
     };
   }
   const start = formatDate(bar.range.from, "hour");
-  return { ...bar, axisLabel: start, name: `${start} – ${formatDate(bar.range.to, "hour")}` };
+  return {
+    ...bar,
+    axisLabel: index % 2 === 0 ? start : "",
+    name: `${start} – ${formatDate(bar.range.to, "hour")}`,
+  };
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { SpringPressable } from "@/components/SpringPressable";
 import { radii, sizes, spacing } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
 import {
@@ -29,6 +30,7 @@ export function DateRangeSheet({ filter, onApply, onClose }: DateRangeSheetProps
   const { colors, tints } = useTheme();
   const formatter = useFormatter();
   const today = useToday();
+  const isShortScreen = useIsShortScreen();
   const [draft, setDraft] = useState(filter);
   // The first of the two presses that make a range.
   const [anchorDate, setAnchorDate] = useState<string | null>(null);
@@ -56,7 +58,14 @@ export function DateRangeSheet({ filter, onApply, onClose }: DateRangeSheetProps
         />
       }
     >
-      <View role="radiogroup" aria-label="Presets" style={styles.presets}>
+      <ScrollView
+        role="radiogroup"
+        aria-label="Presets"
+        horizontal={isShortScreen}
+        scrollEnabled={isShortScreen}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.presets, !isShortScreen && styles.presetGrid]}
+      >
         {DATE_PRESETS.map((preset) => (
           <SpringPressable
             key={preset}
@@ -66,6 +75,7 @@ export function DateRangeSheet({ filter, onApply, onClose }: DateRangeSheetProps
             onPress={() => onApply(preset)}
             style={[
               styles.preset,
+              isShortScreen ? styles.presetInRow : styles.presetInGrid,
               { backgroundColor: preset === draft ? colors.primary : tints.neutral },
             ]}
           >
@@ -79,17 +89,18 @@ export function DateRangeSheet({ filter, onApply, onClose }: DateRangeSheetProps
             </AppText>
           </SpringPressable>
         ))}
-      </View>
+      </ScrollView>
       <RangeCalendar dates={dates} today={today} onSelectDate={selectDate} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  presets: { flexDirection: "row", gap: spacing.sm },
+  presetGrid: { flexWrap: "wrap" },
+  presetInGrid: { flexBasis: "30%", flexGrow: 1 },
+  presetInRow: { paddingHorizontal: spacing.md },
   preset: {
-    flexBasis: "30%",
-    flexGrow: 1,
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     borderRadius: radii.pill,
