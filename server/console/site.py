@@ -11,8 +11,7 @@ from django.template.response import TemplateResponse
 from django.urls import URLPattern, URLResolver, path, reverse, reverse_lazy
 from django.utils.text import capfirst
 
-from accounts.forms import RateLimitedAdminAuthenticationForm
-from console.forms.accounts import StaffPasswordChangeForm
+from console.forms.accounts import StaffPasswordChangeForm, StaffSignInForm
 from console.links import get_list_url
 from console.overview import get_overview
 
@@ -56,7 +55,7 @@ class StaffPasswordChangeView(SuccessMessageMixin[StaffPasswordChangeForm], Pass
 class ConsoleSite(admin.AdminSite):
     site_title = site_header = "Kilovan Dispatch"
     index_title = "Overview"
-    login_form = RateLimitedAdminAuthenticationForm
+    login_form = StaffSignInForm
     empty_value_display = "–"
 
     def get_urls(self) -> list[URLResolver | URLPattern]:

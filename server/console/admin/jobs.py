@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from django.contrib import admin
@@ -34,6 +35,8 @@ from jobs.services import get_request_jobs
 from notifications.models import PushMessage
 
 MAX_OFFER_COUNT = 50
+# The app shows drivers the first 8 characters of a job's id.
+JOB_REFERENCE_PATTERN = re.compile(r"#?([0-9a-fA-F]{8})")
 
 
 class JobStatusFilter(TabFilter):
@@ -65,7 +68,7 @@ class JobAdmin(ConsoleAdmin[Job]):
         "format_earnings",
     )
     list_filter = (JobStatusFilter, ZoneFilter, SelectedDriverFilter, RequestDateFilter)
-    search_help_text = "Plate ending, customer reference or job ID"
+    search_help_text = "Plate ending, customer or job reference"
 
     form = JobForm
     preview_form_class = LocationPreviewForm
@@ -97,6 +100,8 @@ class JobAdmin(ConsoleAdmin[Job]):
         condition = Q(customer_ref=search_term) | Q(plate_suffix__iexact=search_term)
         if job_id := parse_uuid(search_term):
             condition |= Q(id=job_id) | Q(root_job=job_id)
+        elif match := JOB_REFERENCE_PATTERN.fullmatch(search_term):
+            condition |= Q(id__range=(match[1].ljust(32, "0"), match[1].ljust(32, "f")))
         return condition
 
     def save_model(self, request: HttpRequest, obj: Job, form: Any, change: bool) -> None:

@@ -1,10 +1,17 @@
 from django import forms
 from django.contrib.auth.forms import PasswordChangeForm
 
-from accounts.forms import NewPasswordForm
+from accounts.forms import NewPasswordForm, RateLimitedAdminAuthenticationForm
 from accounts.models import ApiKey, User
 from accounts.services import change_password
 from console.models import Dispatcher
+
+
+class StaffSignInForm(RateLimitedAdminAuthenticationForm):
+    error_messages = {
+        **RateLimitedAdminAuthenticationForm.error_messages,
+        "invalid_login": "The email or password is incorrect, or this is not a staff account.",
+    }
 
 
 class ApiKeyForm(forms.ModelForm[ApiKey]):

@@ -36,7 +36,7 @@ def test_job_is_found_by_plate_customer_or_id(dispatcher_client):
     job = JobFactory(plate_suffix="9XY", customer_ref="Ada Lovelace")
     JobFactory()
 
-    for search_term in ("9xy", " Ada Lovelace ", str(job.id).upper()):
+    for search_term in ("9xy", " Ada Lovelace ", str(job.id), str(job.id)[:8].upper()):
         assert get_rows(dispatcher_client, JOBS_URL, q=search_term) == [job]
 
 

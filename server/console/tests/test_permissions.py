@@ -118,4 +118,5 @@ def test_driver_form_cannot_grant_privileges_or_set_a_password(dispatcher_client
     submit_form(dispatcher_client, "/admin/fleet/driver/add/", email="sam@example.com", **values)
 
     user = User.objects.get(email="sam@example.com")
-    assert not (user.is_staff or user.get_all_permissions() or user.has_usable_password())
+    assert (user.is_staff, user.get_all_permissions()) == (False, set())
+    assert not user.has_usable_password()

@@ -57,7 +57,7 @@ def test_pages_read_at_most_two_pages_of_stored_jobs(dispatcher_client, driver, 
     execute_sql("ANALYZE jobs_job")
     tabs = ("waiting", "active", "flagged", "completed", "cancelled", "failed")
     queries = [
-        *("", "q=123", "q=stored-9000", "q=unknown", "until=2000-01-01"),
+        *("", "q=123", "q=stored-9000", "q=unknown", "q=0a1b2c3d", "until=2000-01-01"),
         *(f"zone={small_zone.id}", f"zone={driver.zone_id}", f"driver={driver.id}"),
         *(f"show={tab}" for tab in tabs),
     ]
