@@ -1,10 +1,21 @@
-import { test as base, expect } from "@playwright/test";
+import { test as base, expect, type Page } from "@playwright/test";
 
 import { startTestServer, type TestServer } from "../../dev/testing/startTestServer";
 import { DriverApp } from "./DriverApp";
 
+async function provideApp(
+  page: Page,
+  server: TestServer,
+  provideFixture: (app: DriverApp) => Promise<void>,
+): Promise<void> {
+  const uncaughtErrors: Error[] = [];
+  page.on("pageerror", (error) => uncaughtErrors.push(error));
+  await provideFixture(new DriverApp(page, server));
+  expect(uncaughtErrors).toEqual([]);
+}
+
 export const test = base.extend<
-  { app: DriverApp; server: TestServer },
+  { app: DriverApp; secondApp: DriverApp; server: TestServer },
   { workerServer: TestServer }
 >({
   workerServer: [
@@ -24,11 +35,14 @@ export const test = base.extend<
     await provideFixture(workerServer);
   },
 
-  async app({ page, server }, provideFixture) {
-    const uncaughtErrors: Error[] = [];
-    page.on("pageerror", (error) => uncaughtErrors.push(error));
-    await provideFixture(new DriverApp(page, server));
-    expect(uncaughtErrors).toEqual([]);
+  app: ({ page, server }, provideFixture) => provideApp(page, server, provideFixture),
+
+  /** Another phone: a browser context with its own storage. */
+  async secondApp({ browser, server }, provideFixture) {
+    const context = await browser.newContext();
+    await provideApp(await context.newPage(), server, provideFixture).finally(() =>
+      context.close(),
+    );
   },
 });
 
