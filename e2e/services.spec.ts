@@ -111,7 +111,6 @@ test("the server accepts the client's query parameters", async () => {
     period: "week",
     date: "2026-10-14",
     timeZone: "Etc/GMT+5",
-    excludeJobIds: [randomUUID(), randomUUID()],
   });
   const page = await api.listJobs({
     from: "2026-10-12T00:00:00+02:00",

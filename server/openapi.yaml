@@ -503,11 +503,6 @@ paths:
           format: date
         description: Any day of the period. The default is today.
       - in: query
-        name: excludeJobIds
-        schema:
-          type: string
-        description: At most 100 comma-separated ids of jobs to leave out.
-      - in: query
         name: period
         schema:
           enum:

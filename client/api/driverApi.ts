@@ -43,7 +43,6 @@ export interface MetricsQuery {
   /** Any day of the period, as YYYY-MM-DD. */
   date: string;
   timeZone: string;
-  excludeJobIds?: readonly string[];
 }
 
 export interface RouteQuery {
@@ -141,8 +140,7 @@ export class DriverApi {
     return (await this.http.get<JobPage>("/jobs", { params: query })).data;
   }
 
-  async getMetrics({ excludeJobIds = [], ...query }: MetricsQuery): Promise<Metrics> {
-    const params = { ...query, excludeJobIds: excludeJobIds.join(",") || undefined };
+  async getMetrics(params: MetricsQuery): Promise<Metrics> {
     return (await this.http.get<Metrics>("/metrics", { params })).data;
   }
 

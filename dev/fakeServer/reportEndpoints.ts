@@ -60,7 +60,7 @@ export const reportEndpoints: Endpoint[] = [
 
     const rows = listFinishedJobs(request)
       .map(({ job, endedAt }) => ({ job, date: formatDate(endedAt) }))
-      .filter(({ job, date }) => dates.includes(date) && !query.excludeJobIds?.includes(job.id));
+      .filter(({ date }) => dates.includes(date));
     const closedOffers = store.offers.filter(
       (row) =>
         row.driverId === driver.id &&

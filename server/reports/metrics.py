@@ -1,7 +1,5 @@
 """A driver's totals for a day or a week."""
 
-import uuid
-from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
@@ -50,7 +48,6 @@ def calculate_metrics(
     period_name: str,
     day: date,
     time_zone: ZoneInfo,
-    excluded_job_ids: Collection[uuid.UUID] = (),
 ) -> Metrics:
     """Return the totals of the day, or of the week from Monday, that contains `day`."""
     period = Period(day, day, time_zone)
@@ -58,7 +55,7 @@ def calculate_metrics(
         monday = day - timedelta(days=day.weekday())
         period = Period(monday, monday + timedelta(days=6), time_zone)
 
-    currency, days = _calculate_day_totals(driver, period, excluded_job_ids)
+    currency, days = _calculate_day_totals(driver, period)
     average_response_seconds, acceptance_rate = _calculate_offer_metrics(driver, period)
     return Metrics(
         period=period_name,
@@ -74,14 +71,10 @@ def calculate_metrics(
     )
 
 
-def _calculate_day_totals(
-    driver: Driver, period: Period, excluded_job_ids: Collection[uuid.UUID]
-) -> tuple[str, list[DayTotals]]:
+def _calculate_day_totals(driver: Driver, period: Period) -> tuple[str, list[DayTotals]]:
     """Return the newest job's currency and the totals. Other currencies' earnings are left out."""
-    jobs = (
-        get_finished_jobs(driver, period.start, period.end)
-        .exclude(id__in=excluded_job_ids)
-        .values_list("ended_at", "status", "energy_kwh", "earnings", "currency", named=True)
+    jobs = get_finished_jobs(driver, period.start, period.end).values_list(
+        "ended_at", "status", "energy_kwh", "earnings", "currency", named=True
     )
     currency = jobs[0].currency if jobs else driver.zone.currency
     totals_by_date = {day: DayTotals(day) for day in period.dates}

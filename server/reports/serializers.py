@@ -1,4 +1,3 @@
-import uuid
 from functools import cache
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -7,8 +6,6 @@ from rest_framework import serializers
 from common.serializers import CamelCaseSerializer
 from reports.metrics import MetricsPeriod
 from reports.periods import DATE_VALIDATORS
-
-MAX_EXCLUDED_JOBS = 100
 
 # available_timezones() reads the file system on every call.
 get_time_zone_names = cache(available_timezones)
@@ -24,22 +21,11 @@ class MetricsQuerySerializer(CamelCaseSerializer):
     time_zone = serializers.CharField(
         required=False, help_text="An IANA name. The default is the time zone of the driver's zone."
     )
-    exclude_job_ids = serializers.CharField(
-        required=False,
-        allow_blank=True,
-        help_text=f"At most {MAX_EXCLUDED_JOBS} comma-separated ids of jobs to leave out.",
-    )
 
     def validate_time_zone(self, name: str) -> ZoneInfo:
         if name not in get_time_zone_names():
             raise serializers.ValidationError("Expected an IANA name such as Europe/Berlin.")
         return ZoneInfo(name)
-
-    def validate_exclude_job_ids(self, text: str) -> list[uuid.UUID]:
-        job_ids = text.split(",") if text else []
-        if len(job_ids) > MAX_EXCLUDED_JOBS:
-            raise serializers.ValidationError(f"Expected at most {MAX_EXCLUDED_JOBS} ids.")
-        return [serializers.UUIDField().run_validation(job_id) for job_id in job_ids]
 
 
 class MetricsDaySerializer(CamelCaseSerializer):

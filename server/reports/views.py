@@ -20,7 +20,5 @@ class MetricsView(DriverView):
         query = validate_input(MetricsQuerySerializer, request.query_params)
         time_zone = query.get("time_zone") or ZoneInfo(self.driver.zone.time_zone)
         day = query.get("date") or timezone.localdate(timezone=time_zone)
-        metrics = calculate_metrics(
-            self.driver, query["period"], day, time_zone, query.get("exclude_job_ids", ())
-        )
+        metrics = calculate_metrics(self.driver, query["period"], day, time_zone)
         return Response(MetricsSerializer(metrics).data)

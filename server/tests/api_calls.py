@@ -71,7 +71,6 @@ def _create_driver_calls(driver):
             "period": "week",
             "date": "2026-01-01",
             "timeZone": "UTC",
-            "excludeJobIds": uuid4(),
         },
         "getRoute": {"from": "38.9,-77.03", "to": "38.905,-77.035", "heading": 90},
         "getMapFeatures": {"bbox": "-77.04,38.89,-77.03,38.9"},

@@ -1,4 +1,3 @@
-import uuid
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
@@ -131,15 +130,6 @@ def test_history_and_metrics_agree(driver, driver_client):
     )
 
 
-def test_excluded_jobs_are_left_out(driver, driver_client):
-    create_finished_job(driver, "10")
-    excluded_job = create_finished_job(driver, "12.5")
-
-    metrics = get_metrics(driver_client, excludeJobIds=f"{excluded_job.id},{uuid.uuid4()}")
-
-    assert get_totals(metrics) == (1, "10.000", "4.50")
-
-
 def test_currencies_are_never_added_together(driver, driver_client):
     create_finished_job(driver, "20", "2026-10-12T08:00Z", currency="USD")
     create_finished_job(driver, "10", "2026-10-12T16:00Z", currency="CAD")
@@ -179,8 +169,6 @@ def test_legacy_time_zone_name_from_a_phone_is_accepted(driver_client, name):
         {"date": "0001-01-01"},
         {"timeZone": "Mars/Olympus"},
         {"timeZone": "Europe"},
-        {"excludeJobIds": "1,2"},
-        {"excludeJobIds": ",".join([str(uuid.UUID(int=1))] * 101)},
     ],
 )
 def test_invalid_query_names_the_parameter(driver_client, overrides):
