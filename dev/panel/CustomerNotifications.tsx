@@ -15,7 +15,9 @@ export function CustomerNotifications({ receiverUrl }: { receiverUrl: string }):
         .then((response) => response.json() as Promise<ReceivedPush[]>)
         .then(
           (received) =>
-            setPushes(received.filter(({ recipientType }) => recipientType === "customer")),
+            setPushes(
+              received.filter((push) => push.recipientType === "customer" && push.title !== null),
+            ),
           () => setPushes(null),
         );
     }, POLL_INTERVAL_MS);

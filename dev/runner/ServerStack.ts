@@ -51,8 +51,10 @@ export class ServerStack {
       host,
       port: receiverPort,
       secret: this.environment.PUSH_WEBHOOK_SECRET ?? "",
-      onPush: (push) =>
-        logLine("push", `To the ${push.recipientType}: ${push.title} | ${push.body}`),
+      onPush({ recipientType, type, title, body }) {
+        const text = title === null ? `${type} (stale, not shown)` : `${title} | ${body}`;
+        logLine("push", `To the ${recipientType}: ${text}`);
+      },
     });
     await Promise.all([
       this.startProcess("api"),

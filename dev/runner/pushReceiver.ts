@@ -9,8 +9,9 @@ export interface ReceivedPush {
   type: string;
   recipientType: "customer" | "driver";
   recipient: string;
-  title: string;
-  body: string;
+  /** Null, like `body`, if the message is stale. */
+  title: string | null;
+  body: string | null;
   data: Record<string, unknown>;
 }
 

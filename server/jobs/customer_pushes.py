@@ -8,10 +8,9 @@ from typing import NamedTuple
 from common.geo import Coordinate
 from jobs.eta import get_job_eta_seconds
 from jobs.models import CancelReason, Job, JobStatus, StatusEvent
+from notifications.models import RecipientType
 from notifications.services import queue_push
-
-MAX_PROGRESS_AGE = timedelta(minutes=2)
-PROGRESS_STATUSES = (JobStatus.EN_ROUTE, JobStatus.ARRIVING)
+from notifications.staleness import MAX_FRESH_AGE, PROGRESS_EVENT_TYPES
 
 CANCELLATION_TEXTS: dict[str | None, str] = {
     CancelReason.VEHICLE_NOT_FOUND: (
@@ -39,7 +38,7 @@ def queue_customer_push(
     job: Job, event: StatusEvent, *, age: timedelta = timedelta(0), is_vehicle_full: bool = False
 ) -> None:
     """Queue the push for `event`, if it has one, in the caller's transaction."""
-    if job.status in PROGRESS_STATUSES and age > MAX_PROGRESS_AGE:
+    if job.status in PROGRESS_EVENT_TYPES and age > MAX_FRESH_AGE:
         return
 
     eta_seconds = None
@@ -51,7 +50,7 @@ def queue_customer_push(
 
     queue_push(
         stream=str(job.request_id),
-        recipient_type="customer",
+        recipient_type=RecipientType.CUSTOMER,
         recipient=job.customer_ref,
         event_type=message.event_type,
         title=message.title,

@@ -25,7 +25,10 @@ class PushRejectedError(PushDeliveryError):
 
 class PushGateway(Protocol):
     def send_push(self, message: PushMessage) -> None:
-        """Deliver `message` within a bounded time, or raise PushDeliveryError."""
+        """Deliver `message` within a bounded time, or raise PushDeliveryError.
+
+        A stale message has an empty `title` and `body`, and must not be shown.
+        """
 
 
 def create_push_gateway() -> PushGateway:
@@ -71,8 +74,8 @@ def _encode_payload(message: PushMessage) -> str:
         "expiresAt": message.expires_at,
         "recipientType": message.recipient_type,
         "recipient": message.recipient,
-        "title": message.title,
-        "body": message.body,
+        "title": message.title or None,
+        "body": message.body or None,
         "data": message.data,
     }
     return json.dumps(payload, cls=DjangoJSONEncoder)

@@ -2,6 +2,7 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from common.errors import ConflictError
@@ -52,15 +53,18 @@ def queue_pushes(messages: Sequence[PushMessage]) -> None:
 
 @transaction.atomic
 def retry_push(message: PushMessage) -> None:
-    """Make a pending or failed `message` due now, with the pending messages that precede it."""
-    updated_count = PushMessage.objects.filter(
-        id=message.id, status__in=[PushStatus.PENDING, PushStatus.FAILED]
-    ).update(status=PushStatus.PENDING)
-    if updated_count == 0:
+    """Make a pending or failed `message` due now, with the other pending messages of its stream."""
+    messages = PushMessage.objects.filter(
+        Q(status=PushStatus.PENDING) | Q(status=PushStatus.FAILED, id=message.id),
+        stream=message.stream,
+    )
+    # A delivery also locks the first pending message before the others.
+    locked_ids = list(messages.select_for_update().order_by("id").values_list("id", flat=True))
+    if message.id not in locked_ids:
         raise ConflictError(
             "invalid_transition", "This notification was already delivered or has expired."
         )
-    PushMessage.objects.filter(stream=message.stream, status=PushStatus.PENDING).update(
-        next_attempt_at=timezone.now()
+    PushMessage.objects.filter(id__in=locked_ids).update(
+        status=PushStatus.PENDING, next_attempt_at=timezone.now()
     )
     enqueue_on_commit(deliver_stream, message.stream)

@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 
 from notifications.tests.receiver import WebhookReceiver
 
@@ -16,3 +17,8 @@ def offline_receiver(settings):
 def receiver(offline_receiver):
     offline_receiver.start_listening()
     return offline_receiver
+
+
+@pytest.fixture
+def frozen_time(time_machine):
+    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)

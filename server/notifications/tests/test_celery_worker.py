@@ -119,3 +119,4 @@ def test_receiver_that_is_down_for_an_hour_loses_nothing(offline_receiver, start
     wait_until_delivered()
 
     assert offline_receiver.get_event_types() == EVENT_TYPES
+    assert [bool(payload["title"]) for payload in offline_receiver.payloads] == [False, False, True]

@@ -76,13 +76,13 @@ def test_retry_push_delivers_a_failed_message(receiver):
     assert PushMessage.objects.get().status == PushStatus.DELIVERED
 
 
-def test_retry_push_skips_the_backoff_and_keeps_the_order(receiver):
+@pytest.mark.parametrize("retried_index", [0, 1])
+def test_retry_push_skips_the_backoff_and_keeps_the_order(receiver, retried_index):
     receiver.status_codes = [503]
-    PushMessageFactory(event_type="en_route")
-    blocked_message = PushMessageFactory(event_type="arriving")
+    messages = [PushMessageFactory(event_type=name) for name in ("en_route", "arriving")]
     deliver_due_messages("request-1")
 
-    retry_push(blocked_message)
+    retry_push(messages[retried_index])
 
     assert receiver.get_event_types() == ["en_route", "en_route", "arriving"]
 
