@@ -10,14 +10,17 @@ from fleet.zones import contains_point
 from jobs.models import ACTIVE_STATUSES, Job
 
 
+def create_recent_fix_condition() -> Q:
+    return Q(last_seen_at__isnull=False, last_seen_at__gt=timezone.now() - MAX_LOCATION_AGE)
+
+
 def annotate_driver_states(drivers: QuerySet[Driver]) -> QuerySet[Driver]:
-    oldest_fix_time = timezone.now() - MAX_LOCATION_AGE
     return (
         drivers.select_related("unit", "user")
         .prefetch_related("zone")
         .annotate(
             has_job=Exists(Job.objects.filter(driver=OuterRef("pk"), status__in=ACTIVE_STATUSES)),
-            has_recent_fix=Q(last_seen_at__isnull=False, last_seen_at__gt=oldest_fix_time),
+            has_recent_fix=create_recent_fix_condition(),
         )
     )
 

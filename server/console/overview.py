@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import F, Model, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, F, Model, QuerySet
 
-from console.driver_states import annotate_driver_states
+from console.driver_states import annotate_driver_states, create_recent_fix_condition
 from dispatch.heartbeat import is_worker_alive
 from fleet.models import Driver, Unit, Zone
 from jobs.models import ACTIVE_STATUSES, WAITING_STATUSES, Job
@@ -31,7 +31,9 @@ def get_overview() -> dict[str, Any]:
     waiting_jobs = Job.objects.filter(status__in=WAITING_STATUSES).prefetch_related("zone")
     active_jobs = jobs.filter(status__in=ACTIVE_STATUSES).order_by("accepted_at")
     flagged_jobs = jobs.filter(is_flagged=True).order_by("requested_at")
-    drivers = annotate_driver_states(Driver.objects.filter(on_shift=True))
+    drivers = annotate_driver_states(Driver.objects.filter(on_shift=True)).order_by(
+        ExpressionWrapper(create_recent_fix_condition(), BooleanField()), "display_name"
+    )
     pushes = PushMessage.objects.filter(status__in=UNDELIVERED_STATUSES)
     return {
         # NULLS FIRST keeps the planner off the index of all jobs by `requested_at`, in which
@@ -40,9 +42,7 @@ def get_overview() -> dict[str, Any]:
             waiting_jobs.order_by(F("requested_at").asc(nulls_first=True)), MAX_FLEET_COUNT
         ),
         "active_jobs": _create_panel(active_jobs, MAX_FLEET_COUNT),
-        "drivers": _create_panel(
-            drivers.order_by("has_recent_fix", "display_name"), MAX_FLEET_COUNT
-        ),
+        "drivers": _create_panel(drivers, MAX_FLEET_COUNT),
         "flagged_jobs": _create_panel(flagged_jobs, MAX_BACKLOG_COUNT),
         "pushes": _create_panel(pushes.order_by("-status", "-next_attempt_at"), MAX_BACKLOG_COUNT),
         "is_worker_alive": is_worker_alive(),

@@ -3,10 +3,9 @@ from typing import Any, NamedTuple
 
 from django.apps import apps
 from django.conf import settings
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.contrib.auth.views import PasswordChangeView
-from django.contrib.messages.views import SuccessMessageMixin
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, URLResolver, path, reverse, reverse_lazy
 from django.utils.text import capfirst
@@ -41,12 +40,15 @@ class NavigationItem(NamedTuple):
     is_current: bool
 
 
-class StaffPasswordChangeView(SuccessMessageMixin[StaffPasswordChangeForm], PasswordChangeView):
+class StaffPasswordChangeView(PasswordChangeView):
     form_class = StaffPasswordChangeForm
     template_name = "console/password_change.html"
     title = "Change password"
-    success_message = "Password changed."
     success_url = reverse_lazy("admin:index")
+
+    def form_valid(self, form: Any) -> HttpResponse:
+        messages.success(self.request, "Password changed.")
+        return super().form_valid(form)
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         return admin.site.each_context(self.request) | super().get_context_data(**kwargs)
@@ -76,6 +78,10 @@ class ConsoleSite(admin.AdminSite):
             "time_zone_name": settings.TIME_ZONE,
         }
 
+    def get_app_list(self, request: HttpRequest, app_label: str | None = None) -> list[Any]:
+        """The templates use `navigation_items`, which is not grouped by app."""
+        return []
+
     def index(
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> TemplateResponse:
@@ -91,7 +97,3 @@ class ConsoleSite(admin.AdminSite):
                 label = str(capfirst(model._meta.verbose_name_plural))
                 items.append(NavigationItem(label, icon, url, request.path.startswith(url)))
         return items
-
-    def get_app_list(self, request: HttpRequest, app_label: str | None = None) -> list[Any]:
-        """The templates use `navigation_items`, which is not grouped by app."""
-        return []

@@ -1,6 +1,5 @@
 """The views that ModelAdmin does not provide. AdminSite.admin_view restricts them to staff."""
 
-from functools import partial
 from pathlib import PurePosixPath
 from typing import Any, cast
 from uuid import UUID
@@ -40,15 +39,18 @@ def confirm_action(
     model_admin: ModelAdmin[Any],
     action_class: type[RecordAction[Any]],
 ) -> HttpResponse:
+    def handle_request() -> HttpResponse:
+        record = model_admin.get_object(request, unquote(object_id))
+        if record is None:
+            raise Http404
+        action = action_class(record, get_actor(request))
+        if not action.has_permission():
+            raise PermissionDenied
+        return _handle_action(request, model_admin, action)
+
     if not model_admin.has_view_permission(request):
         raise PermissionDenied
-    record = model_admin.get_object(request, unquote(object_id))
-    if record is None:
-        raise Http404
-    action = action_class(record, get_actor(request))
-    if not action.has_permission():
-        raise PermissionDenied
-    return handle_submission_once(request, partial(_handle_action, request, model_admin, action))
+    return handle_submission_once(request, handle_request)
 
 
 @require_POST

@@ -3,7 +3,7 @@ from typing import Any
 from charging.dispatcher_actions import close_job, correct_job
 from console.actions.base import RecordAction
 from console.forms.base import ReasonForm
-from console.forms.jobs import CorrectionForm
+from console.forms.jobs import ClosureForm, CorrectionForm
 from console.links import get_record_url
 from console.templatetags.console import format_energy, format_money
 from jobs.dispatcher_actions import (
@@ -68,7 +68,7 @@ class CloseJob(RecordAction[Job]):
     slug = "close"
     label = "Close job"
     success_message = "Job closed."
-    form_class = ReasonForm
+    form_class = ClosureForm
     is_destructive = True
 
     def is_available(self) -> bool:

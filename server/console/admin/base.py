@@ -129,7 +129,7 @@ class ConsoleAdmin[RecordT: Model](admin.ModelAdmin[RecordT]):
                 "title": str(record),
                 "original": record,
                 "record_actions": self._get_available_actions(request, record),
-                "log_entries": self._get_log_entries(record),
+                "history_entries": self._get_history_entries(record),
                 **self.get_record_context(record),
             }
         return super().render_change_form(request, context, *args, **kwargs)
@@ -158,7 +158,7 @@ class ConsoleAdmin[RecordT: Model](admin.ModelAdmin[RecordT]):
         actions = [action_class(record, get_actor(request)) for action_class in self.record_actions]
         return [action for action in actions if action.has_permission() and action.is_available()]
 
-    def _get_log_entries(self, record: RecordT) -> QuerySet[LogEntry]:
+    def _get_history_entries(self, record: RecordT) -> QuerySet[LogEntry]:
         entries = LogEntry.objects.filter(
             content_type=get_content_type_for_model(record), object_id=str(record.pk)
         )

@@ -1,4 +1,5 @@
 import zoneinfo
+from decimal import Decimal
 from functools import cache
 
 from django import forms
@@ -7,6 +8,13 @@ from common.errors import ApiError
 from common.serializers import convert_to_camel_case
 
 MAX_REASON_LENGTH = 500
+
+
+class CompactDecimalField(forms.DecimalField):
+    """Omits trailing zeros, because 100.000 reads as one hundred thousand in many countries."""
+
+    def prepare_value(self, value: object) -> object:
+        return f"{value.normalize():f}" if isinstance(value, Decimal) else value
 
 
 class ReasonField(forms.CharField):

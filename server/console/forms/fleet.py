@@ -4,6 +4,7 @@ from typing import Any
 from django import forms
 
 from accounts.models import User
+from console.forms.base import CompactDecimalField
 from console.services import can_change_email
 from fleet.models import Driver, Unit, Zone
 
@@ -17,7 +18,7 @@ class DriverForm(forms.ModelForm[Driver]):
     zone = forms.ModelChoiceField(
         Zone.objects.defer("polygon").order_by("name"), empty_label="Choose a zone"
     )
-    rate_per_kwh = forms.DecimalField(
+    rate_per_kwh = CompactDecimalField(
         label="Rate per kWh",
         min_value=0,
         max_digits=10,
@@ -52,7 +53,7 @@ class DriverForm(forms.ModelForm[Driver]):
 
 
 class UnitForm(forms.ModelForm[Unit]):
-    capacity_kwh = forms.DecimalField(
+    capacity_kwh = CompactDecimalField(
         label="Capacity (kWh)", min_value=Decimal("0.001"), max_digits=7, decimal_places=3
     )
 

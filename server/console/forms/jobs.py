@@ -5,7 +5,7 @@ from django import forms
 
 from common.errors import ApiError
 from common.geo import Coordinate
-from console.forms.base import ReasonField, add_service_error
+from console.forms.base import CompactDecimalField, ReasonField, add_service_error
 from console.maps import SvgMap, create_location_map, format_coordinate
 from fleet.zones import find_zone
 from jobs.customer_requests import prepare_job
@@ -66,18 +66,22 @@ class JobForm(forms.ModelForm[Job]):
         return plate_suffix.upper()
 
     def clean(self) -> None:
-        if self.errors:
+        if self.errors.keys() & {"location", "target_kwh", "target_soc"}:
             return
         self.instance.lat, self.instance.lng = location = self.cleaned_data["location"]
-        values = {name: self.cleaned_data[name] for name in FORM_FIELDS}
+        values = {name: self.cleaned_data.get(name) for name in FORM_FIELDS}
         try:
             prepare_job(Job(lat=location.lat, lng=location.lng, **values))
         except ApiError as error:
             add_service_error(self, error, default_field="location")
 
 
+class ClosureForm(forms.Form):
+    reason = ReasonField("Kept in the audit trail. If the job was charging, the driver sees it.")
+
+
 class CorrectionForm(forms.Form):
-    energy_kwh = forms.DecimalField(
+    energy_kwh = CompactDecimalField(
         label="Energy (kWh)", min_value=0, max_digits=9, decimal_places=3
     )
     reason = ReasonField("Kept in the audit trail. The driver sees it in the app.")

@@ -105,6 +105,13 @@ def test_suspension_ends_the_shift_and_records_the_reason(dispatcher_client, dri
     assert "Suspend: Licence" in get_text(response)
 
 
+def test_history_appears_only_on_its_own_record(dispatcher_client, driver):
+    submit_form(dispatcher_client, get_record_url(driver, "suspend"), reason="Licence")
+
+    for url in (ADD_URL, get_record_url(DriverFactory())):
+        assert "Licence" not in dispatcher_client.get(url).text
+
+
 def test_suspension_sends_an_unstarted_job_to_other_drivers(dispatcher_client, driver):
     JobFactory(driver=driver, status="en_route")
 

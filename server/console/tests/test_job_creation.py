@@ -56,6 +56,8 @@ def test_location_is_read_as_map_apps_copy_it(dispatcher_client, location):
         ({"location": "nan, inf"}, "location", "decimal degrees"),
         ({"location": "98, -77"}, "location", "-90 to 90"),
         ({"target_kwh": ""}, "target_kwh", "Give a target"),
+        ({"target_kwh": "", "vehicle_make": ""}, "target_kwh", "Give a target"),
+        ({"target_kwh": "", "location": ""}, "__all__", "Give a target in kWh or in %."),
         ({"target_kwh": "NaN"}, "target_kwh", "Enter a number"),
         ({"target_soc": "40", "vehicle_soc": "60"}, "target_soc", "above the battery"),
     ],

@@ -57,6 +57,15 @@ def test_driver_state_explains_missing_offers(dispatcher_client, fields, expecte
     assert expected_state in get_text(dispatcher_client.get("/admin/"), "Drivers on shift")
 
 
+def test_driver_without_a_recent_fix_is_listed_first(dispatcher_client):
+    drivers = [
+        DriverFactory(display_name="Zoe", last_seen_at=None),
+        DriverFactory(display_name="Al"),
+    ]
+
+    assert get_panel(dispatcher_client, "drivers").rows == drivers
+
+
 def test_flagged_job_shows_its_reason(dispatcher_client):
     JobFactory(status="completed", is_flagged=True, flag_reason="No signature.")
 

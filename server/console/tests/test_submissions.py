@@ -52,6 +52,15 @@ def test_repeated_action_has_one_audit_entry(dispatcher_client):
     assert job.audit_entries.count() == 1
 
 
+def test_repeated_deletion_leads_to_the_list(superuser_client):
+    url = get_record_url(ZoneFactory(), "remove")
+    data = get_hidden_values(superuser_client, url)
+
+    superuser_client.post(url, data)
+
+    assert superuser_client.post(url, data).url == "/admin/fleet/zone/"
+
+
 def test_reopened_form_creates_an_identical_request(dispatcher_client):
     ZoneFactory()
 

@@ -168,8 +168,8 @@ input[type="file"] {
 .tabs {
   display: flex;
   flex: 1 0 100%;
+  flex-wrap: wrap;
   gap: 4px;
-  overflow-x: auto;
 }
 
 .tabs a {

@@ -9,14 +9,14 @@ table {
 
 th,
 td {
-  min-width: 8rem;
+  min-width: 6.5rem;
   max-width: 26rem;
   padding: 11px 10px;
   text-align: left;
 }
 
 tr > :first-child {
-  min-width: 14rem;
+  min-width: 14.5rem;
   padding-left: 20px;
 }
 
@@ -70,6 +70,7 @@ tbody th a:hover {
 
 .field-format_request_time,
 .field-format_creation,
+.field-format_earnings,
 .field-render_energy {
   white-space: nowrap;
 }
@@ -99,6 +100,35 @@ dd:first-of-type {
   border: 0;
 }
 
+.gauge {
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  white-space: nowrap;
+}
+
+.gauge progress {
+  width: 56px;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  appearance: none;
+  background: var(--border);
+}
+
+.gauge progress::-webkit-progress-bar {
+  background: none;
+}
+
+.gauge progress::-webkit-progress-value {
+  background: var(--tone);
+}
+
+.gauge progress::-moz-progress-bar {
+  background: var(--tone);
+}
+
 .timeline li {
   position: relative;
   padding: 0 0 14px 24px;
@@ -115,7 +145,7 @@ dd:first-of-type {
   width: 10px;
   height: 10px;
   border-radius: 50%;
-  background: var(--primary);
+  background: var(--tone, var(--primary));
   content: "";
 }
 
@@ -176,4 +206,42 @@ dd:first-of-type {
 
 .map-van {
   fill: var(--info);
+}
+
+.summary thead th:first-child {
+  width: 36%;
+}
+
+.summary thead th:nth-child(2) {
+  width: 22%;
+}
+
+.summary thead th:last-child {
+  width: 20%;
+}
+
+@media (width < 48rem) {
+  tr > :first-child {
+    min-width: 11rem;
+  }
+
+  .summary thead {
+    display: none;
+  }
+
+  .summary tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) auto;
+    gap: 4px 12px;
+    padding: 11px 20px;
+  }
+
+  .summary tr > * {
+    min-width: 0;
+    padding: 0;
+  }
+
+  .summary tr > :nth-child(even) {
+    text-align: right;
+  }
 }

@@ -188,9 +188,14 @@ body:has(.sidebar) {
 
   .sidebar nav {
     flex: 1 0 100%;
-    flex-direction: row;
+    flex-flow: row wrap;
     order: 1;
-    overflow-x: auto;
+  }
+
+  .sidebar nav a {
+    gap: 6px;
+    padding: 0 10px;
+    font-size: 0.875rem;
   }
 
   .account {

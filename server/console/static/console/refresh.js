@@ -10,11 +10,7 @@ function getPage(root = document) {
 function replacePage(nextPage) {
   const page = getPage();
   const focusedLink = page.querySelector("a:focus");
-  const scrollOffsets = [...page.querySelectorAll(".table")].map((table) => table.scrollLeft);
   page.replaceWith(nextPage);
-  nextPage.querySelectorAll(".table").forEach((table, index) => {
-    table.scrollLeft = scrollOffsets[index] ?? 0;
-  });
   [...nextPage.querySelectorAll("a")]
     .find((link) => link.href === focusedLink?.href)
     ?.focus({ preventScroll: true });

@@ -23,7 +23,7 @@
       <h2>Latest attempts</h2>
       <ol class="timeline">
         {% for attempt in attempts %}
-          <li>{{ attempt }} <small>{{ attempt.started_at|format_event_time }} · {{ attempt.duration_ms }} ms</small></li>
+          <li class="{{ attempt.error|yesno:'error,success' }}">{{ attempt }} <small>{{ attempt.started_at|format_event_time }} · {{ attempt.duration_ms }} ms</small></li>
         {% endfor %}
       </ol>
       {% if not attempts %}<p class="muted">No attempt has been made yet.</p>{% endif %}

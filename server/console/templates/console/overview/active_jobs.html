@@ -2,7 +2,7 @@
 {% load console %}
 
 {% block rows %}
-  <div class="table">
+  <div class="table summary">
     <table>
       <thead><tr><th>Vehicle</th><th>Status</th><th>Driver</th><th>Accepted</th></tr></thead>
       <tbody>

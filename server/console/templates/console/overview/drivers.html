@@ -2,7 +2,7 @@
 {% load console %}
 
 {% block rows %}
-  <div class="table">
+  <div class="table summary">
     <table>
       <thead><tr><th>Driver</th><th>Status</th><th>Unit charge</th><th>Last contact</th></tr></thead>
       <tbody>
