@@ -1,16 +1,19 @@
 """A dispatch pass. It reads all of its state from the database and can be repeated at any time."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.db.models import Min, Q, QuerySet
 from django.utils import timezone
 
 from dispatch.closing import close_stale_offers, filter_pending_offers
 from dispatch.heartbeat import record_heartbeat
-from dispatch.isolation import isolate_failure
+from dispatch.isolation import isolate_failure, process_batch
 from dispatch.offering import dispatch_zone
 from fleet.models import Zone
-from fleet.zones import find_zone
+from fleet.zones import find_zones
 from jobs.models import WAITING_STATUSES, Job
 from jobs.services import write_missing_events
 
@@ -51,8 +54,14 @@ def find_next_deadline(after: datetime) -> datetime | None:
 
 
 def _assign_zones(jobs: QuerySet[Job]) -> None:
-    for job in jobs.filter(zone=None).only("lat", "lng"):
-        with isolate_failure(f"assigning a zone to job {job.id}"):
-            zone = find_zone(job.location)
-            if zone is not None:
-                Job.objects.filter(id=job.id, zone=None).update(zone=zone)
+    process_batch(_store_zones, list(jobs.filter(zone=None).values_list("id", flat=True)))
+
+
+def _store_zones(job_ids: Sequence[UUID]) -> None:
+    jobs = Job.objects.filter(id__in=job_ids).only("lat", "lng")
+    job_ids_by_zone = defaultdict(list)
+    for job, zone in zip(jobs, find_zones([job.location for job in jobs]), strict=True):
+        if zone is not None:
+            job_ids_by_zone[zone].append(job.id)
+    for zone, zone_job_ids in job_ids_by_zone.items():
+        Job.objects.filter(id__in=zone_job_ids, zone=None).update(zone=zone)

@@ -97,8 +97,9 @@ def _create_allowed_matrix(
     column_by_driver_id = {driver.id: column for column, driver in enumerate(drivers)}
     is_allowed = np.ones((len(jobs), len(drivers)), dtype=np.bool_)
     for row, job in enumerate(jobs):
-        for driver_id in column_by_driver_id.keys() & excluded_driver_ids[job.id]:
-            is_allowed[row, column_by_driver_id[driver_id]] = False
+        for driver_id in excluded_driver_ids[job.id]:
+            if driver_id in column_by_driver_id:
+                is_allowed[row, column_by_driver_id[driver_id]] = False
     return is_allowed
 
 

@@ -1,6 +1,7 @@
 """The job state machine. Every status change outside the offer rounds goes through move_job."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from django.db import transaction
@@ -138,7 +139,8 @@ def has_follow_up_job(job: Job) -> bool:
 def write_missing_events() -> int:
     """Write the events, pushes and follow-ups of jobs written in plain SQL; return the count."""
     jobs = Job.objects.filter(HAS_MISSING_EVENT).select_for_update(no_key=True, skip_locked=True)
-    batch = jobs.order_by("requested_at")[:MISSING_EVENT_BATCH_SIZE]
+    batch = list(jobs.order_by("requested_at")[:MISSING_EVENT_BATCH_SIZE])
+    _write_missing_request_events(batch)
     for job in batch:
         write_missing_job_events(job)
     return len(batch)
@@ -146,14 +148,10 @@ def write_missing_events() -> int:
 
 def write_missing_job_events(job: Job) -> None:
     """Bring the events of a locked job up to date with its status."""
-    last_event_status = job.last_event_status
-    if not last_event_status:
-        job.events.create(status=JobStatus.REQUESTED, at=job.requested_at)
-        job.last_event_status = JobStatus.REQUESTED
-    if job.status not in (*WAITING_STATUSES, last_event_status):
+    _write_missing_request_events([job])
+    if job.status not in (*WAITING_STATUSES, job.last_event_status):
         at = job.ended_at or timezone.now()
         _publish_event(job, StatusEvent(job=job, status=job.status, at=at))
-    if job.last_event_status != last_event_status:
         job.save(update_fields=["last_event_status"])
 
 
@@ -161,6 +159,20 @@ def clamp_job_timestamp(job: Job, at: datetime, age_ms: int | None) -> datetime:
     """Clamp `at` between the job's latest timestamp and now."""
     earliest = job.arrived_at or job.accepted_at or min(at, timezone.now())
     return clamp_timestamp(at, earliest=earliest, age_ms=age_ms)
+
+
+def _write_missing_request_events(jobs: Sequence[Job]) -> None:
+    """Write the `requested` event of each locked job that has no event, in two queries."""
+    new_jobs = [job for job in jobs if not job.last_event_status]
+    if not new_jobs:
+        return
+    StatusEvent.objects.bulk_create(
+        StatusEvent(job=job, status=JobStatus.REQUESTED, at=job.requested_at) for job in new_jobs
+    )
+    new_job_ids = [job.id for job in new_jobs]
+    Job.objects.filter(id__in=new_job_ids).update(last_event_status=JobStatus.REQUESTED)
+    for job in new_jobs:
+        job.last_event_status = JobStatus.REQUESTED
 
 
 def _set_timestamps(job: Job, occurred_at: datetime) -> None:

@@ -28,8 +28,8 @@ def reject_rows_of_job(table_name, job):
         cursor.execute(f"ALTER TABLE {table_name} ADD CHECK (job_id <> %s)", [job.id])
 
 
-def count_pass_queries(job_count):
-    JobFactory.create_batch(job_count)
+def count_pass_queries(job_count, **job_values):
+    JobFactory.create_batch(job_count, **job_values)
     DriverFactory.create_batch(job_count, push_token="device-token")
     with CaptureQueriesContext(connection) as queries:
         run_dispatch_pass()
@@ -115,6 +115,13 @@ def test_row_that_another_transaction_has_locked_does_not_stop_the_pass(table_na
 
 def test_query_count_does_not_grow_with_jobs_or_drivers(advance_time):
     assert count_pass_queries(job_count=1) == count_pass_queries(job_count=25)
+    assert Offer.objects.count() == 26
+
+
+def test_query_count_does_not_grow_with_jobs_inserted_with_plain_sql(advance_time):
+    job_values = {"zone": None, "currency": "", "last_event_status": ""}
+
+    assert count_pass_queries(1, **job_values) == count_pass_queries(25, **job_values)
     assert Offer.objects.count() == 26
 
 
