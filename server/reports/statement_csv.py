@@ -5,7 +5,7 @@ import io
 import unicodedata
 from collections.abc import Sequence
 
-from django.core.files.base import ContentFile
+from django.core.files.base import File
 
 from reports.balances import DriverBalance, JobBalance
 from reports.periods import Period
@@ -54,8 +54,9 @@ class StatementCsv:
 
     def __init__(self, period: Period, columns: Sequence[str]) -> None:
         self._period = period
-        self._buffer = io.StringIO()
-        self._writer = csv.writer(self._buffer, quoting=csv.QUOTE_NONNUMERIC)
+        # Excel reads UTF-8 only after a byte order mark.
+        self._stream = io.TextIOWrapper(io.BytesIO(), encoding="utf-8-sig", newline="")
+        self._writer = csv.writer(self._stream, quoting=csv.QUOTE_NONNUMERIC)
         self._writer.writerow([*columns, *PERIOD_COLUMNS])
 
     def add_job(self, job: JobBalance, *extra_cells: str) -> None:
@@ -91,9 +92,9 @@ class StatementCsv:
             driver.payable_amount,
         )
 
-    def create_file(self, name: str) -> ContentFile[bytes]:
-        # Excel reads UTF-8 only after a byte order mark.
-        return ContentFile(self._buffer.getvalue().encode("utf-8-sig"), name=name)
+    def create_file(self, name: str) -> "File[bytes]":
+        """Hand the content over without a copy. No row can be added afterwards."""
+        return File(self._stream.detach(), name=name)
 
     def _add_row(self, *cells: object) -> None:
         period = self._period
