@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { VAN_POSITION } from "../fakeServer";
 import { waitUntil } from "../runner/waitUntil";
 import type { TestServer } from "../testing/startTestServer";
 import type { TestDriver } from "../testing/TestDatabase";
@@ -57,7 +58,7 @@ export class Shift {
   }
 
   private async runJob(plan: JobPlan): Promise<void> {
-    const { app, setup, trace } = this.van;
+    const { app, trace } = this.van;
     await this.advanceUntil(
       "the driver is on shift and online",
       () => app.getState("shift").isOnShift && app.getState("connection").status === "online",
@@ -79,13 +80,14 @@ export class Shift {
       vehicleColor: "Blue",
       plateSuffix: "4TX",
       targetKwh: (plan.targetWh / 1000).toFixed(2),
-      ...setup.position,
+      lat: VAN_POSITION.lat + 0.003,
+      lng: VAN_POSITION.lng,
     });
     await waitUntil(
       `job ${id} is offered`,
       async () => {
         if (app.getState("offer").offer?.jobId === id) return true;
-        await this.advanceTick();
+        await this.advanceTick({ needsOffer: true });
         return false;
       },
       OFFER_TIMEOUT_MS,
@@ -152,8 +154,9 @@ export class Shift {
     return false;
   }
 
-  private advanceTick(): Promise<void> {
+  /** Each fix costs a request, so there are fixes only where they matter: for dispatch, and in place of timers. */
+  private advanceTick({ needsOffer = false } = {}): Promise<void> {
     this.driver.performNextAction();
-    return this.van.advanceTick();
+    return this.van.advanceTick(needsOffer || !this.van.app.device.system.isInForeground());
   }
 }

@@ -1,9 +1,8 @@
 import type { Clock } from "@/device/clock";
 import { runInBackground } from "@/lib/background";
-import type { Coordinate } from "@/lib/geo";
 import { watchStore } from "@/stores/watchStore";
 
-import type { AccountKey } from "../fakeServer";
+import { VAN_POSITION } from "../fakeServer";
 import { FakeClock } from "../standIns/FakeClock";
 import { TestApp } from "../testing/createTestApp";
 import { ActiveFaults } from "./ActiveFaults";
@@ -14,13 +13,6 @@ import { type FaultCounts, Trace } from "./Trace";
 
 const TICK_MS = 1000;
 const FIX_INTERVAL_MS = 30_000;
-
-export interface VanSetup {
-  /** Decides the unit. */
-  account: AccountKey;
-  zoneId: string;
-  position: Coordinate;
-}
 
 /** A phone and a charging unit on a simulated clock of their own. */
 export class Van {
@@ -35,7 +27,6 @@ export class Van {
 
   constructor(
     private readonly apiUrl: string,
-    readonly setup: VanSetup,
     faultCounts: FaultCounts,
   ) {
     const clock = new FakeClock(Date.now());
@@ -43,17 +34,17 @@ export class Van {
     this.trace = new Trace(clock, faultCounts);
     this.faults = new ActiveFaults(this.trace);
     this.connection = new ServerConnection(this.clock, this.trace);
-    this.app = new TestApp({ account: setup.account, clock, network: this.connection, apiUrl });
+    this.app = new TestApp({ clock, network: this.connection, apiUrl });
     this.app.faults.interceptRequests("*", createRequestInterceptor(this.faults, this.clock));
     this.process = this.launchApp();
   }
 
   /** Simulated time stands still while the server works, so a slow machine causes no timeout. */
-  async advanceTick(): Promise<void> {
+  async advanceTick(hasGpsSignal: boolean): Promise<void> {
     const { location } = this.app.device;
-    if (location.intervalMs !== null && this.clock.getTime() >= this.nextFixAt) {
+    if (hasGpsSignal && location.intervalMs !== null && this.clock.getTime() >= this.nextFixAt) {
       this.nextFixAt = this.clock.getTime() + FIX_INTERVAL_MS;
-      runInBackground("Emitting a fix", location.emitFix(this.setup.position));
+      runInBackground("Emitting a fix", location.emitFix(VAN_POSITION));
     }
     await this.connection.waitUntilIdle();
     await this.app.clock.advanceTime(TICK_MS);

@@ -73,13 +73,22 @@ const faultArbitrary: fc.Arbitrary<Fault> = fc.record({
   linkDropCause: fc.constantFrom("radio_off", "out_of_range"),
 });
 
+/** An early cancellation would end the job before most of its other faults begin. */
+function isUsefulFault({ name, milestone }: Fault): boolean {
+  return !name.endsWith("cancellation") || (milestone !== "accept" && milestone !== "navigate");
+}
+
 const planArbitrary: fc.Arbitrary<JobPlan> = fc.record({
   targetWh: fc.integer({ min: 100, max: 4000 }).map((value) => value * 10),
   chargeDurationMs: fc.integer({ min: 5000, max: 150_000 }),
   vehicleSoc: fc.integer({ min: 5, max: 90 }),
   reactionTimeMs: fc.integer({ min: 0, max: 4000 }),
   overlapsNextJob: fc.constantFrom(true, false, false),
-  faults: fc.array(faultArbitrary, { minLength: 2, maxLength: 12, size: "max" }),
+  faults: fc.array(faultArbitrary.filter(isUsefulFault), {
+    minLength: 2,
+    maxLength: 12,
+    size: "max",
+  }),
 });
 
 /** The plan at an index depends on `seed` only, not on `jobCount`. */

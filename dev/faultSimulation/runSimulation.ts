@@ -1,20 +1,20 @@
 import { AsyncLocalStorage } from "node:async_hooks";
-import { randomUUID } from "node:crypto";
 
-import accounts from "../accounts.json";
 import { startTestServer, type TestServer } from "../testing/startTestServer";
 import type { ServerJob } from "./invariant";
 import { createJobPlans, type JobPlan } from "./plan";
 import { Shift } from "./Shift";
 import type { FaultCounts, Trace } from "./Trace";
-import { Van, type VanSetup } from "./Van";
+import { Van } from "./Van";
 
 export const JOBS_PER_SHIFT = 10;
 
-const VAN_ACCOUNTS = ["active", "secondActive", "withHistory", "suspended"] as const;
-const ZONE_RADIUS_DEGREES = 0.1;
 const SERVER_ENVIRONMENT = {
   ACCESS_TOKEN_LIFETIME_SECONDS: "5",
+  DATABASE_POOL_SIZE: "4",
+  // Each server imports the town into its own directory, because they start at the same time.
+  ROAD_DATA_DIRECTORY: undefined,
+  ROAD_DATA_FILE: undefined,
   // The phone counts an offer down in simulated time and the server in real time.
   OFFER_LIFETIME_SECONDS: "86400",
 };
@@ -22,6 +22,8 @@ const SERVER_ENVIRONMENT = {
 export interface SimulationOptions {
   seed: number;
   jobCount: number;
+  /** Each server runs one shift at a time, so that dispatch offers a job to the driver who has its plan. */
+  serverCount: number;
   /** Runs only this shift, counted from 1. */
   shiftNumber?: number;
   onShiftEnd?(result: SimulationResult): void;
@@ -44,44 +46,15 @@ export interface SimulationResult {
 
 const currentTrace = new AsyncLocalStorage<Trace>();
 
-/** Gives the van a zone of its own, so that dispatch offers each job to the van that has its plan. */
-async function createVanSetup({ database }: TestServer, index: number): Promise<VanSetup> {
-  const position = { lat: 10 + index, lng: 10 };
-  const ring = [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-    [-1, -1],
-  ].map(([east, north]) => [
-    position.lng + east * ZONE_RADIUS_DEGREES,
-    position.lat + north * ZONE_RADIUS_DEGREES,
-  ]);
-  const zoneId = randomUUID();
-  await database.runQuery(
-    "INSERT INTO fleet_zone (id, name, polygon) VALUES ($1, $2, $3)",
-    zoneId,
-    `Zone ${index + 1}`,
-    { type: "Polygon", coordinates: [ring] },
-  );
-  return { account: VAN_ACCOUNTS[index], zoneId, position };
-}
-
 async function runShift(
   server: TestServer,
-  setup: VanSetup,
   shiftNumber: number,
   plans: JobPlan[],
   result: SimulationResult,
 ): Promise<void> {
-  const { database } = server;
-  const account = await database.createDriver({ unitId: accounts.drivers[setup.account].unitId });
-  await database.runQuery(
-    "UPDATE fleet_driver SET zone_id = $1 WHERE id = $2",
-    setup.zoneId,
-    account.id,
-  );
-  const van = new Van(server.apiUrl, setup, result.faultCounts);
+  await server.database.resetFleet();
+  const account = await server.database.createDriver();
+  const van = new Van(server.apiUrl, result.faultCounts);
   const shift = new Shift(server, van, account);
   try {
     result.jobs.push(...(await currentTrace.run(van.trace, () => shift.runJobs(plans))));
@@ -91,18 +64,13 @@ async function runShift(
   }
   van.app.services.stop();
   await van.connection.waitUntilIdle();
-  await database.runQuery("UPDATE fleet_driver SET on_shift = false WHERE id = $1", account.id);
-  // After a failure, a waiting job would go to the van's next driver.
-  await database.runQuery(
-    "UPDATE jobs_job SET status = 'cancelled' WHERE zone_id = $1 AND status IN ('requested', 'offered')",
-    setup.zoneId,
-  );
 }
 
-/** Runs the jobs in shifts, in four vans at a time, against a server of their own. */
+/** Runs the jobs in shifts, against servers that it starts and stops. */
 export async function runSimulation({
   seed,
   jobCount,
+  serverCount,
   shiftNumber,
   onShiftEnd,
 }: SimulationOptions): Promise<SimulationResult> {
@@ -111,14 +79,19 @@ export async function runSimulation({
     ? [shiftNumber]
     : Array.from({ length: Math.ceil(jobCount / JOBS_PER_SHIFT) }, (_, index) => index + 1);
   const result: SimulationResult = { seed, jobs: [], faultCounts: {}, failures: [] };
-  const server = await startTestServer({ environment: SERVER_ENVIRONMENT });
 
-  async function runVan(index: number): Promise<void> {
-    const setup = await createVanSetup(server, index);
-    for (let number = shiftNumbers.shift(); number; number = shiftNumbers.shift()) {
-      const shiftPlans = plans.slice((number - 1) * JOBS_PER_SHIFT, number * JOBS_PER_SHIFT);
-      await runShift(server, setup, number, shiftPlans, result);
-      onShiftEnd?.(result);
+  async function runServer(): Promise<void> {
+    const server = await startTestServer({ environment: SERVER_ENVIRONMENT });
+    try {
+      // The invariant does not depend on push delivery.
+      await server.stack.stopProcess("celery");
+      for (let number = shiftNumbers.shift(); number; number = shiftNumbers.shift()) {
+        const shiftPlans = plans.slice((number - 1) * JOBS_PER_SHIFT, number * JOBS_PER_SHIFT);
+        await runShift(server, number, shiftPlans, result);
+        onShiftEnd?.(result);
+      }
+    } finally {
+      await server.stopServer();
     }
   }
 
@@ -130,12 +103,11 @@ export async function runSimulation({
     else warn(...values);
   };
   try {
-    // The invariant does not depend on push delivery.
-    await server.stack.stopProcess("celery");
-    await Promise.all(VAN_ACCOUNTS.map((_, index) => runVan(index)));
+    await Promise.all(
+      Array.from({ length: Math.min(serverCount, shiftNumbers.length) }, runServer),
+    );
   } finally {
     console.warn = warn;
-    await server.stopServer();
   }
   return result;
 }

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
 import { z } from "zod";
@@ -7,6 +8,8 @@ import { PrerequisiteError, runCommand } from "../runner/prerequisites";
 import { formatFailure, formatSummary } from "./report";
 import { JOBS_PER_SHIFT, runSimulation, type SimulationOptions } from "./runSimulation";
 
+/** Each server holds about 10 of PostgreSQL's default 100 connections. */
+const MAX_SERVER_COUNT = 4;
 const USAGE = "Usage: npm run simulate:faults -- [--jobs COUNT] [--seed INTEGER] [--shift NUMBER]";
 
 const optionsSchema = z
@@ -25,7 +28,12 @@ function parseOptions(): SimulationOptions {
       options: { jobs: { type: "string" }, seed: { type: "string" }, shift: { type: "string" } },
     });
     const { jobs, seed, shift } = optionsSchema.parse(values);
-    return { jobCount: jobs, seed, shiftNumber: shift };
+    return {
+      jobCount: jobs,
+      seed,
+      serverCount: Math.min(availableParallelism(), MAX_SERVER_COUNT),
+      shiftNumber: shift,
+    };
   } catch (error) {
     const message = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
     throw new PrerequisiteError(`${message}\n${USAGE}`);
