@@ -223,6 +223,23 @@ test("sign-out ends the shift and clears the push token", async () => {
   expect(await getDriverRows()).toEqual([{ on_shift: false, push_token: null }]);
 });
 
+test("a sign-out with an unsent Complete frees the unit, and the next sign-in is paid", async () => {
+  const jobId = await acceptRequest();
+  await phone.setAirplaneMode(true);
+  await startCharge();
+  await finishCharge();
+  await phone.services.auth.signOut();
+  await phone.setAirplaneMode(false);
+  await phone.restartApp();
+
+  const statement = "SELECT on_shift, unit_id FROM fleet_driver WHERE id = $1";
+  await expect
+    .poll(() => backend.database.runQuery(statement, driverId))
+    .toEqual([{ on_shift: false, unit_id: null }]);
+  await phone.signIn();
+  await expectPaidJob(jobId, "completed");
+});
+
 for (const account of ["unregistered", "suspended"] as const) {
   test(`the ${account} account is refused as not registered`, async () => {
     const otherPhone = await createTestApp({

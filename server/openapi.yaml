@@ -89,7 +89,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/RefreshToken'
+              $ref: '#/components/schemas/SignOut'
         required: true
       security:
       - {}
@@ -1793,6 +1793,18 @@ components:
           type: boolean
       required:
       - onShift
+    SignOut:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 2048
+        hasUnsentWrites:
+          type: boolean
+          description: The phone keeps writes for the next sign-in, so an active job
+            has ended there.
+      required:
+      - refreshToken
     StatusChange:
       type: object
       properties:

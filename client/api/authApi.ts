@@ -24,8 +24,8 @@ export class AuthApi {
     return parseResponse(tokenPairSchema, await this.http.post("/auth/refresh", { refreshToken }));
   }
 
-  async signOut(refreshToken: string): Promise<void> {
-    await this.http.post("/auth/sign-out", { refreshToken });
+  async signOut(refreshToken: string, { hasUnsentWrites = false } = {}): Promise<void> {
+    await this.http.post("/auth/sign-out", { refreshToken, hasUnsentWrites });
   }
 
   async requestPasswordReset(email: string): Promise<void> {

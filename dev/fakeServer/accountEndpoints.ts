@@ -55,7 +55,8 @@ export const accountEndpoints: Endpoint[] = [
     if (!signIn) return;
     const driver = store.drivers[signIn.accountKey];
     if (driver) {
-      if (driver.status === "active") assertNoActiveJob(store, driver);
+      if (driver.status === "active" && !body.hasUnsentWrites) assertNoActiveJob(store, driver);
+      if (store.findActiveJobRow(driver)) driver.unit = null;
       store.endShift(driver);
       store.pushTokens.set(driver.id, null);
     }

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from accounts.serializers import RefreshTokenSerializer
 from common.fields import FiniteFloatField, LatitudeField, LongitudeField
 from common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from fleet.models import Driver
@@ -48,6 +49,13 @@ class DriverSerializer(CamelCaseModelSerializer[Driver]):
             "zone",
             "unit",
         )
+
+
+class SignOutSerializer(RefreshTokenSerializer):
+    has_unsent_writes = serializers.BooleanField(
+        required=False,
+        help_text="The phone keeps writes for the next sign-in, so an active job has ended there.",
+    )
 
 
 class UnitPairingSerializer(CamelCaseSerializer):

@@ -51,15 +51,21 @@ def reinstate_driver(driver: Driver) -> Driver:
 
 
 @transaction.atomic
-def sign_out(refresh_token: str) -> None:
-    """Revoke the token's sign-in, end the shift and clear the push token. Idempotent."""
+def sign_out(refresh_token: str, *, has_unsent_writes: bool = False) -> None:
+    """Revoke the token's sign-in, end the shift and clear the push token. Idempotent.
+
+    An active job prevents it, unless the driver is suspended or `has_unsent_writes`, in which case
+    the job has ended on the phone. The job then stays active, and its unit is unpaired.
+    """
     sign_in_id = decode_refresh_token(refresh_token).sign_in_id
     sign_ins = SignIn.objects.filter(id=sign_in_id, revoked_at=None)
     if driver := Driver.objects.filter(user__sign_ins__in=sign_ins).first():
         driver = _lock_driver(driver)
-        # A suspended driver cannot continue a job, so a job does not prevent their sign-out.
-        if driver.is_active and has_active_job(driver):
-            raise ConflictError("job_in_progress", "Finish or cancel the job before signing out.")
+        if has_active_job(driver):
+            if driver.is_active and not has_unsent_writes:
+                detail = "Finish or cancel the job before signing out."
+                raise ConflictError("job_in_progress", detail)
+            _update_driver(driver, unit=None)
         _update_driver(driver, on_shift=False, push_token=None)
     revoke_sign_ins(sign_ins)
 
@@ -78,7 +84,7 @@ def pair_unit(driver: Driver, serial: str) -> Driver:
     driver = drivers_by_id.pop(driver.id)
     if driver.unit_id == unit.serial:
         return driver
-    if has_active_job(driver):
+    if driver.jobs.filter(ended_at__isnull=True).exclude(unit=unit).exists():
         raise ConflictError("job_in_progress", "The unit cannot be changed during a job.")
     for previous_driver in drivers_by_id.values():
         if previous_driver.on_shift or has_active_job(previous_driver):
@@ -106,9 +112,9 @@ def set_shift(driver: Driver, *, on_shift: bool) -> Driver:
     return _update_driver(driver, on_shift=on_shift)
 
 
-@transaction.atomic
 def set_push_token(driver: Driver, push_token: str | None) -> Driver:
     """Store the token. It addresses one phone, so any other driver who has it loses it."""
+    # Not one transaction: two drivers who swap phones would lock the rows in opposite orders.
     if push_token:
         Driver.objects.filter(push_token=push_token).exclude(id=driver.id).update(push_token=None)
     return _update_driver(driver, push_token=push_token)

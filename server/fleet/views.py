@@ -4,7 +4,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.serializers import RefreshTokenSerializer
 from common.api import PublicView
 from common.geo import Coordinate
 from common.serializers import validate_input
@@ -15,16 +14,16 @@ from fleet.serializers import (
     LocationReportSerializer,
     PushTokenSerializer,
     ShiftChangeSerializer,
+    SignOutSerializer,
     UnitPairingSerializer,
 )
 
 
 class SignOutView(PublicView):
-    @extend_schema(operation_id="signOut", request=RefreshTokenSerializer, responses={204: None})
+    @extend_schema(operation_id="signOut", request=SignOutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """Revoke this sign-in, end the shift and clear the push token. Refused during a job."""
-        data = validate_input(RefreshTokenSerializer, request.data)
-        services.sign_out(data["refresh_token"])
+        services.sign_out(**validate_input(SignOutSerializer, request.data))
         return Response(status=204)
 
 

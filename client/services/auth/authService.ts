@@ -34,7 +34,7 @@ interface Dependencies {
   persistence: Persistence;
   queryClient: QueryClient;
   records: JobRecords;
-  stores: Pick<Stores, "auth" | "charge" | "job" | "outbox">;
+  stores: Pick<Stores, "auth" | "charge" | "connection" | "job" | "outbox">;
   tokens: TokenManager;
   transport: HttpTransport;
 }
@@ -86,13 +86,15 @@ export class AuthService {
 
   /** Works offline. Rejects with the code `job_in_progress` during a job. */
   async signOut(): Promise<void> {
-    if (isJobInProgress(this.dependencies.stores.job.getState().job)) {
+    const { outbox, stores } = this.dependencies;
+    if (isJobInProgress(stores.job.getState().job)) {
       throw new ApiError({
         status: 409,
         code: "job_in_progress",
         detail: "Finish your job before you sign out.",
       });
     }
+    if (stores.connection.getState().status === "online") await outbox.flushOutbox();
     await this.closeAccount(null);
   }
 

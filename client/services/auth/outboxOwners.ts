@@ -27,6 +27,11 @@ export class OutboxOwners {
     return owners.find((owner) => owner.email === email.toLowerCase())?.driverId ?? null;
   }
 
+  async hasUnsentWrites(driverId: string): Promise<boolean> {
+    const owners = (await this.document.readValue()) ?? [];
+    return owners.some((owner) => owner.driverId === driverId);
+  }
+
   async updateOwner(driver: Driver, hasUnsentWrites: boolean): Promise<void> {
     const owners = ((await this.document.readValue()) ?? []).filter(
       (owner) => owner.driverId !== driver.id,

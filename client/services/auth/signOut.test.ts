@@ -79,6 +79,28 @@ describe("sign-out", () => {
     expect(app.server.getDriver("secondActive").unit.id).toBe(app.unit.unitId);
   });
 
+  test("with an unsent Complete frees the unit, also after a restart", async () => {
+    await completeJobOffline();
+    await app.services.auth.signOut();
+    await app.restartApp();
+    await app.setAirplaneMode(false);
+
+    await app.signIn("secondActive");
+    await app.pairUnit();
+    expect(app.server.getDriver("active").onShift).toBe(false);
+    expect(app.server.getDriver("secondActive").unit.id).toBe(app.unit.unitId);
+  });
+
+  test("made online first sends a Complete that waits for its retry", async () => {
+    const job = await app.recordCharge(18_370);
+    const restore = app.faults.loseRequests("POST /jobs/:id/status");
+    await app.completeJob();
+    restore();
+
+    await app.services.auth.signOut();
+    expect(app.server.getJob(job.id).status).toBe("completed");
+  });
+
   test("holds across a restart although the keychain was locked", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     await app.signIn();

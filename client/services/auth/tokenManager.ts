@@ -10,6 +10,7 @@ import type { Scheduler } from "@/lib/scheduler";
 
 import type { DocumentFormat, Persistence, StoredDocument } from "../persistence";
 import { RetryingTask } from "../retryingTask";
+import { OutboxOwners } from "./outboxOwners";
 
 const storedTokensSchema = z.discriminatedUnion("state", [
   z.object({
@@ -19,7 +20,7 @@ const storedTokensSchema = z.discriminatedUnion("state", [
     refreshToken: z.string(),
   }),
   // Kept only to tell the server about a sign-out that happened offline.
-  z.object({ state: z.literal("signedOut"), refreshToken: z.string() }),
+  z.object({ state: z.literal("signedOut"), driverId: z.string(), refreshToken: z.string() }),
 ]);
 
 type StoredTokens = z.infer<typeof storedTokensSchema>;
@@ -37,6 +38,7 @@ function isTokenRejection(error: unknown): boolean {
 /** Holds the tokens in memory and copies them to the keychain, which can be locked at any time. */
 export class TokenManager implements TokenSource {
   private readonly document: StoredDocument<StoredTokens>;
+  private readonly outboxOwners: OutboxOwners;
   private readonly saveTask: RetryingTask;
   private readonly revokeTask: RetryingTask;
   private readonly expirations = new Emitter();
@@ -54,6 +56,7 @@ export class TokenManager implements TokenSource {
     scheduler: Scheduler,
   ) {
     this.document = persistence.openSecret(TOKENS_FORMAT);
+    this.outboxOwners = new OutboxOwners(persistence);
     this.saveTask = new RetryingTask("tokens.save", scheduler, () =>
       this.tokens ? this.document.writeValue(this.tokens) : this.document.removeValue(),
     );
@@ -107,13 +110,12 @@ export class TokenManager implements TokenSource {
   private async sendSignOut(): Promise<void> {
     await this.loadTokens();
     if (this.driverId !== null || !this.tokens) return;
-    const signedOutTokens: StoredTokens = {
-      state: "signedOut",
-      refreshToken: this.tokens.refreshToken,
-    };
+    const { driverId, refreshToken } = this.tokens;
+    const signedOutTokens: StoredTokens = { state: "signedOut", driverId, refreshToken };
     await this.saveTokens(signedOutTokens);
+    const hasUnsentWrites = await this.outboxOwners.hasUnsentWrites(driverId);
     try {
-      await this.authApi.signOut(signedOutTokens.refreshToken);
+      await this.authApi.signOut(refreshToken, { hasUnsentWrites });
     } catch (error) {
       if (!isTokenRejection(error)) throw error;
     }

@@ -58,6 +58,12 @@ def test_accepts_the_paired_unit_again_during_a_job(driver, driver_client):
     assert pair_unit(driver_client, driver.unit_id).status_code == 200
 
 
+def test_driver_who_lost_the_pairing_during_a_job_can_pair_its_unit(create_driver_client):
+    job = JobFactory(driver=DriverFactory(unit=None), unit=UnitFactory())
+
+    assert pair_unit(create_driver_client(job.driver), job.unit_id).status_code == 200
+
+
 def test_unpairing_ends_the_shift(driver_client):
     body = driver_client.delete("/driver/unit").json()
 

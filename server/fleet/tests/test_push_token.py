@@ -1,6 +1,10 @@
+from functools import partial
+
 import pytest
 
+from fleet.services import set_push_token
 from fleet.tests.factories import DriverFactory
+from tests.concurrency import run_concurrently
 
 
 @pytest.mark.parametrize("push_token", ["phone-2", None])
@@ -20,3 +24,18 @@ def test_previous_user_of_the_phone_loses_its_push_token(driver_client):
 
     previous_driver.refresh_from_db()
     assert previous_driver.push_token is None
+
+
+@pytest.mark.django_db(transaction=True)
+def test_two_drivers_can_swap_phones_concurrently():
+    for index in range(20):
+        push_tokens = [f"phone-a{index}", f"phone-b{index}"]
+        drivers = [DriverFactory(push_token=push_token) for push_token in reversed(push_tokens)]
+
+        run_concurrently(
+            [partial(set_push_token, *pair) for pair in zip(drivers, push_tokens, strict=True)]
+        )
+
+        for driver in drivers:
+            driver.refresh_from_db()
+        assert [driver.push_token for driver in drivers] == push_tokens

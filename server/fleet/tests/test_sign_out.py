@@ -2,7 +2,8 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from accounts.tokens import issue_token_pair
-from fleet.services import set_push_token, set_shift, suspend_driver
+from fleet.services import pair_unit, set_push_token, set_shift, suspend_driver
+from fleet.tests.factories import DriverFactory
 from jobs.tests.factories import JobFactory
 
 
@@ -11,8 +12,8 @@ def tokens(driver):
     return issue_token_pair(driver.user)
 
 
-def sign_out(client, tokens):
-    return client.post("/auth/sign-out", {"refreshToken": tokens.refresh_token})
+def sign_out(client, tokens, **fields):
+    return client.post("/auth/sign-out", {"refreshToken": tokens.refresh_token, **fields})
 
 
 def get_me(client, tokens):
@@ -61,6 +62,30 @@ def test_is_refused_during_a_job(api_client, driver, tokens):
 
     assert (response.status_code, response.json()["code"]) == (409, "job_in_progress")
     assert get_me(api_client, tokens).json()["onShift"] is True
+
+
+def test_succeeds_while_the_end_of_the_job_is_unsent(api_client, driver, tokens):
+    JobFactory(driver=driver, status="charged")
+
+    response = sign_out(api_client, tokens, hasUnsentWrites=True)
+
+    driver.refresh_from_db()
+    assert (response.status_code, driver.on_shift) == (204, False)
+
+
+def test_job_that_stays_open_does_not_block_the_unit(api_client, driver, tokens):
+    job = JobFactory(driver=driver, status="charged")
+
+    sign_out(api_client, tokens, hasUnsentWrites=True)
+
+    assert pair_unit(DriverFactory(), job.unit_id).unit == job.unit
+
+
+def test_keeps_the_pairing_without_a_job(api_client, driver, tokens):
+    sign_out(api_client, tokens, hasUnsentWrites=True)
+
+    driver.refresh_from_db()
+    assert driver.unit is not None
 
 
 def test_succeeds_after_a_job(api_client, driver, tokens):
