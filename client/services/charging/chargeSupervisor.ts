@@ -13,7 +13,6 @@ import { SessionRecorder } from "./sessionRecorder";
 import { getStartBlocker } from "./startBlocker";
 import { getMinuteIndex } from "./telemetry";
 
-const RECONCILE_KEY = "charge.reconcile";
 /** The delay after the last reading, or after a failed operation, until the unit is asked again. */
 const RECONCILE_DELAY_MS = 5_000;
 
@@ -84,7 +83,7 @@ export class ChargeSupervisor {
       });
     } else if (entry.stage === "running" && entry.start) {
       this.ledger.getLog(entry).addReading(event.reading, entry.start.meterStartWh);
-      this.scheduleReconciliation();
+      this.scheduleReconciliation("charge.watchdog");
       if (getMinuteIndex(event.reading) > entry.summarizedMinuteCount)
         void this.runOperation(() => this.recorder.recordSummaries(entry));
     }
@@ -134,7 +133,7 @@ export class ChargeSupervisor {
       await (session
         ? this.recorder.recordSession(entry, session)
         : this.reconcileEntry(entry, client));
-      this.scheduleReconciliation();
+      this.scheduleReconciliation("charge.watchdog");
     });
   }
 
@@ -154,7 +153,7 @@ export class ChargeSupervisor {
     }
     await this.recorder.recordSession(entry, session);
     if (session.end) return;
-    this.scheduleReconciliation();
+    this.scheduleReconciliation("charge.watchdog");
     const { job } = this.dependencies.stores.job.getState();
     if (entry.isStopRequested || (job?.id === entry.jobId && job.status === "charging")) return;
     // No screen has a Stop button for this session.
@@ -213,13 +212,11 @@ export class ChargeSupervisor {
     this.dependencies.stores.charge.setState({ startErrorCode });
   }
 
-  private scheduleReconciliation(): void {
-    if (!this.isStopped)
-      this.dependencies.deadlines.setDelay(
-        RECONCILE_KEY,
-        RECONCILE_DELAY_MS,
-        () => void this.reconcileEntries(),
-      );
+  /** Each reading postpones the watchdog, so a retry has a key of its own. */
+  private scheduleReconciliation(key: "charge.watchdog" | "charge.retry"): void {
+    if (this.isStopped) return;
+    const { deadlines } = this.dependencies;
+    deadlines.setDelay(key, RECONCILE_DELAY_MS, () => void this.reconcileEntries());
   }
 
   private async runOperation(operation: () => Promise<void>): Promise<void> {
@@ -231,7 +228,7 @@ export class ChargeSupervisor {
       });
     } catch (error) {
       logFailure("A charge operation", error);
-      this.scheduleReconciliation();
+      this.scheduleReconciliation("charge.retry");
     }
   }
 }

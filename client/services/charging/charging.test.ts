@@ -53,6 +53,17 @@ describe("start", () => {
     });
   });
 
+  test("a session start that fails to store is retried while readings arrive", async () => {
+    jest
+      .spyOn(app.services.jobs, "recordSessionStart")
+      .mockRejectedValueOnce(new Error("Disk full"));
+    await app.services.charging.startCharge();
+
+    await app.clock.advanceTime(5000);
+
+    expect(app.getActiveJob().status).toBe("charging");
+  });
+
   test("a rejected Start reports the unit's code and leaves the job on site", async () => {
     app.services.stores.job.setState({ unitToken: "a.b.c" });
 

@@ -56,8 +56,11 @@ export class SessionRecorder {
     const summaries = log
       .getMinutes(entry.summarizedMinuteCount, minuteCount)
       .map((samples) => summarizeSamples(samples, start.startedAt));
-    if (summaries.length > 0)
+    if (summaries.length > 0) {
+      // The server rejects telemetry that precedes the session's start.
+      await this.recordStart(entry);
       await this.getJobService().recordTelemetry(entry.jobId, entry.sessionId, summaries);
+    }
     if (minuteCount > entry.summarizedMinuteCount)
       this.ledger.updateEntry(entry, { summarizedMinuteCount: minuteCount });
   }
