@@ -23,6 +23,7 @@ def write_next_statement() -> Statement | None:
     """Write the oldest pending statement and return it, or None if none is pending."""
     # Serializes writers: each must see the lines of all others, or an amount is stated twice.
     with connection.cursor() as cursor:
+        cursor.execute("SET LOCAL lock_timeout = 0")
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended('statements', 0))")
     statement = Statement.objects.filter(written_at__isnull=True).order_by("created_at").first()
     if statement is None:
