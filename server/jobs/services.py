@@ -11,6 +11,7 @@ from django.utils import timezone
 from common.errors import ConflictError, NotFoundError
 from fleet.models import Driver
 from jobs.customer_pushes import queue_customer_push
+from jobs.driver_pushes import queue_driver_push
 from jobs.models import HAS_MISSING_EVENT, REQUEST_FIELDS, Job, StatusEvent
 from jobs.statuses import (
     FINAL_STATUSES,
@@ -196,6 +197,7 @@ def _publish_event(
 ) -> None:
     event.save(force_insert=True)
     job.last_event_status = event.status
+    queue_driver_push(job)
     if job.status != JobStatus.CANCELLED:
         queue_customer_push(job, event, age=age, is_vehicle_full=is_vehicle_full)
     elif has_follow_up_job(job):
