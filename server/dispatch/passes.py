@@ -12,6 +12,7 @@ from dispatch.closing import close_stale_offers, filter_pending_offers
 from dispatch.heartbeat import record_heartbeat
 from dispatch.isolation import isolate_failure, process_batch
 from dispatch.offering import dispatch_zone
+from dispatch.suspensions import release_jobs_of_suspended_drivers
 from fleet.models import Zone
 from fleet.zones import find_zones
 from jobs.models import WAITING_STATUSES, Job
@@ -38,7 +39,9 @@ def run_dispatch_pass() -> None:
 
 
 def run_sweep() -> None:
-    """A pass that also retries the jobs outside every zone, and records the worker's heartbeat."""
+    """A pass that also does the work that no notification announces, and records the heartbeat."""
+    with isolate_failure("releasing the jobs of suspended drivers"):
+        release_jobs_of_suspended_drivers()
     _assign_zones(Job.objects.filter(status__in=WAITING_STATUSES))
     run_dispatch_pass()
     record_heartbeat()
