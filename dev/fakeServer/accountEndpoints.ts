@@ -78,7 +78,7 @@ export const accountEndpoints: Endpoint[] = [
         "This unit is not registered. Ask your dispatcher to add it.",
       );
     }
-    assertNoActiveJob(store, driver);
+    if (driver.unit) assertNoActiveJob(store, driver);
     const holder = Object.values(store.drivers).find((other) => other.unit?.id === body.unitId);
     if (holder && (holder.onShift || store.findActiveJobRow(holder))) {
       throw new HttpError(409, "unit_in_use", "Another driver is using this unit.");

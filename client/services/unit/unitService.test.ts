@@ -156,6 +156,14 @@ describe("pairing", () => {
     await expect(app.services.unit.forgetUnit()).rejects.toMatchObject({ code: "job_in_progress" });
   });
 
+  test("a driver who has lost the pairing during a job can pair again", async () => {
+    await app.acceptJob();
+    app.server.updateDriver({ unit: null });
+    await app.clock.advanceTime(0);
+
+    expect(await pairUnit(app)).toMatchObject({ linkState: "connected", pairingAttempt: null });
+  });
+
   test("pairing during a charge is refused and keeps the link", async () => {
     await app.startCharge();
 

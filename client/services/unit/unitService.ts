@@ -119,7 +119,7 @@ export class UnitService {
     if (this.isPairing()) return false;
     stores.unit.setState({ pairingAttempt: { deviceId, errorCode: null } });
     try {
-      this.assertNoJob();
+      if (stores.auth.getState().driver?.unit) this.assertNoJob();
       this.stopScan();
       this.updateLink();
       const { info, close } = await openUnitConnection(deviceId, {
