@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
+from itertools import compress
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,7 +14,7 @@ from common.geo import Coordinate
 from dispatch.energy import UNIT_RESERVE_SOC, calculate_deliverable_kwh
 from dispatch.models import Offer, OfferResponse
 from fleet.models import Driver, DriverStatus, Zone
-from fleet.zones import contains_point
+from fleet.zones import contains_points
 from jobs.models import Job
 from jobs.statuses import ACTIVE_STATUSES, FOLLOW_UP_CANCEL_REASONS
 
@@ -54,7 +55,7 @@ def find_available_drivers(zone: Zone, now: datetime) -> list[AvailableDriver]:
         for driver_id, lat, lng, capacity, soc in rows
         if lat is not None and lng is not None
     ]
-    return [driver for driver in drivers if contains_point(zone, driver.location)]
+    return list(compress(drivers, contains_points(zone, [driver.location for driver in drivers])))
 
 
 def find_excluded_drivers(jobs: Sequence[Job], now: datetime) -> dict[UUID, set[UUID]]:
@@ -70,7 +71,7 @@ def find_excluded_drivers(jobs: Sequence[Job], now: datetime) -> dict[UUID, set[
         excluded_driver_ids[job_id].add(driver_id)
 
     root_job_ids = {job.root_job_id for job in jobs if job.root_job_id is not None}
-    previous_driver_ids = _find_previous_drivers(root_job_ids)
+    previous_driver_ids = _find_previous_drivers(root_job_ids) if root_job_ids else {}
     for job in jobs:
         if job.root_job_id is not None:
             excluded_driver_ids[job.id] |= previous_driver_ids[job.root_job_id]
