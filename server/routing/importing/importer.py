@@ -12,7 +12,7 @@ import shapely
 from django.utils import timezone
 
 from routing.errors import RoadImportError
-from routing.importing.osm_reader import read_features
+from routing.importing.osm_reader import read_features, validate_completeness
 from routing.importing.tiles import build_tile_archive
 from routing.map_database import write_features
 from routing.road_data import (
@@ -35,12 +35,16 @@ def import_road_data(
     root_directory: Path,
     driving_side: DrivingSide,
     report_progress: ProgressReporter,
+    *,
+    assume_complete: bool = False,
 ) -> RoadData:
     """Make the PBF file at `source_path` the current road data of `root_directory`."""
     if not source_path.is_file():
         raise RoadImportError(f"{source_path} does not exist or is not a file.")
     if source_path.stat().st_size == 0:
         raise RoadImportError(f"{source_path} is empty.")
+    if not assume_complete:
+        validate_completeness(source_path)
 
     root_directory = root_directory.resolve()
     root_directory.mkdir(parents=True, exist_ok=True)

@@ -3,6 +3,7 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterator
+from contextlib import contextmanager
 from itertools import groupby
 from pathlib import Path
 
@@ -55,27 +56,47 @@ AREA_KINDS = {
 # The width drawn for a `waterway` that is mapped as a line.
 WATERWAY_WIDTHS_M = {"river": 20, "canal": 10}
 
+# The number of entities that PBF writers put in every block but the last of a type.
+PBF_BLOCK_SIZE = 8_000
+
+
+def validate_completeness(source_path: Path) -> None:
+    """Raise RoadImportError if the PBF file at `source_path` appears to end between two blocks.
+
+    PBF has no end marker. Relations, which hold the turn restrictions, come after the nodes and the
+    ways, so such a file has no relations or only full blocks of them.
+    """
+    with _translate_read_errors(source_path):
+        relations = osmium.FileProcessor(create_pbf_file(source_path), osmium.osm.RELATION)
+        relation_count = sum(1 for _ in relations)
+    if relation_count % PBF_BLOCK_SIZE == 0:
+        raise RoadImportError(
+            f"{source_path} appears to be truncated: it ends after {relation_count:,} relations. "
+            "Download it again, or pass --assume-complete if its checksum is correct."
+        )
+
+
+def create_pbf_file(source_path: Path) -> osmium.io.File:
+    """Name the format, which osmium would otherwise derive from the file extension."""
+    return osmium.io.File(str(source_path), "pbf")
+
 
 def read_features(source_path: Path) -> tuple[list[Feature], list[Feature]]:
     """Return the streets and the areas of the PBF file at `source_path`."""
     collector = FeatureCollector()
     keys = {"highway", *(key for key, _ in AREA_KINDS)}
     processor = (
-        osmium.FileProcessor(osmium.io.File(str(source_path), "pbf"))
+        osmium.FileProcessor(create_pbf_file(source_path))
         .with_areas(osmium.filter.TagFilter(*AREA_KINDS))
         .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY | osmium.osm.AREA))
         .with_filter(osmium.filter.KeyFilter(*keys))
     )
-    try:
+    with _translate_read_errors(source_path):
         for entity in processor:
             if isinstance(entity, osmium.osm.Way):
                 collector.add_way(entity)
             elif isinstance(entity, osmium.osm.Area):
                 collector.add_area(entity)
-    except RuntimeError as error:
-        raise RoadImportError(
-            f"{source_path} is not a complete OpenStreetMap PBF file ({error})."
-        ) from error
     streets = list(collector.merge_streets())
     if not collector.has_drivable_road:
         raise RoadImportError(f"{source_path} contains no drivable roads.")
@@ -122,6 +143,16 @@ class FeatureCollector:
             for line in shapely.get_parts(shapely.line_merge(shapely.MultiLineString(lines))):
                 length_ratio = min(_project_to_meters(line).length / LONG_STREET_LENGTH_M, 1)
                 yield Feature(kind, name, line, span_m * (1 + length_ratio))
+
+
+@contextmanager
+def _translate_read_errors(source_path: Path) -> Iterator[None]:
+    try:
+        yield
+    except RuntimeError as error:
+        raise RoadImportError(
+            f"{source_path} is not a complete OpenStreetMap PBF file ({error})."
+        ) from error
 
 
 def _create_lines(way: osmium.osm.Way) -> Iterator[LineString]:

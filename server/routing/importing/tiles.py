@@ -11,6 +11,7 @@ import osmium
 
 from routing.engine import write_engine_config
 from routing.errors import RoadImportError
+from routing.importing.osm_reader import create_pbf_file
 from routing.road_data import DrivingSide
 
 
@@ -33,7 +34,7 @@ def build_tile_archive(source_path: Path, driving_side: DrivingSide, archive_pat
 def _copy_with_left_hand_traffic(source_path: Path, output_path: Path) -> None:
     with osmium.SimpleWriter(output_path) as writer:
         highways = (
-            osmium.FileProcessor(osmium.io.File(str(source_path), "pbf"))
+            osmium.FileProcessor(create_pbf_file(source_path))
             .with_filter(osmium.filter.KeyFilter("highway"))
             .handler_for_filtered(writer)
         )

@@ -31,6 +31,11 @@ def get_routed_street_name():
     return compute_route(create_point(580, 0), create_point(900, 0))["maneuvers"][0]["streetName"]
 
 
+def remove_last_block(content):
+    # A block starts with a 4-byte length, followed by a header whose first field is its type.
+    return content[: content.rindex(b"\x0a\x07OSMData") - 4]
+
+
 def assert_import_fails(source_path, expected_message):
     previous_data = get_road_data()
 
@@ -123,6 +128,32 @@ def test_a_truncated_file_keeps_the_old_data(replaceable_town, town_file, tmp_pa
     source_path.write_bytes(town_file.read_bytes()[:end_offset])
 
     assert_import_fails(source_path, "not a complete OpenStreetMap PBF file")
+
+
+def test_a_file_truncated_between_two_blocks_keeps_the_old_data(
+    replaceable_town, town_file, tmp_path
+):
+    source_path = tmp_path / "truncated.osm.pbf"
+    source_path.write_bytes(remove_last_block(town_file.read_bytes()))
+
+    assert_import_fails(source_path, "appears to be truncated")
+
+
+def test_a_file_truncated_between_two_blocks_of_relations_keeps_the_old_data(
+    replaceable_town, tmp_path
+):
+    source_path = write_extract(tmp_path / "new.osm.pbf", [NEW_ROAD], relation_count=9_000)
+    source_path.write_bytes(remove_last_block(source_path.read_bytes()))
+
+    assert_import_fails(source_path, "appears to be truncated")
+
+
+def test_assume_complete_imports_a_file_without_relations(replaceable_town, tmp_path):
+    source_path = write_extract(tmp_path / "new.osm.pbf", [NEW_ROAD], relation_count=0)
+
+    call_command("import_roads", source_path, "--assume-complete")
+
+    assert get_routed_street_name() == "New Road"
 
 
 @pytest.mark.parametrize(

@@ -36,7 +36,7 @@ def find_junction(source_path, *street_names):
     return junction
 
 
-def write_extract(output_path, ways, omitted_positions=()):
+def write_extract(output_path, ways, omitted_positions=(), relation_count=1):
     """Write `ways`, which are pairs of tags and (east_m, north_m) positions, as a PBF file."""
     positions = dict.fromkeys(position for _, way_positions in ways for position in way_positions)
     node_ids = {position: node_id for node_id, position in enumerate(positions, start=1)}
@@ -48,6 +48,8 @@ def write_extract(output_path, ways, omitted_positions=()):
         for way_id, (tags, way_positions) in enumerate(ways, start=1):
             nodes = [node_ids[position] for position in way_positions]
             writer.add_way(osmium.osm.mutable.Way(id=way_id, nodes=nodes, tags=tags))
+        for relation_id in range(1, relation_count + 1):
+            writer.add_relation(osmium.osm.mutable.Relation(id=relation_id, members=[("w", 1, "")]))
     return output_path
 
 

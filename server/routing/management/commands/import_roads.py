@@ -20,14 +20,27 @@ class Command(BaseCommand):
             default=DrivingSide.RIGHT.value,
             help="The side of the road that traffic uses (default: %(default)s).",
         )
+        parser.add_argument(
+            "--assume-complete",
+            action="store_true",
+            help="Import a file that appears to be truncated, such as one without relations.",
+        )
 
-    def handle(self, *args: str, source_path: Path, driving_side: str, **options: object) -> None:
+    def handle(
+        self,
+        *args: str,
+        source_path: Path,
+        driving_side: str,
+        assume_complete: bool,
+        **options: object,
+    ) -> None:
         try:
             road_data = import_road_data(
                 source_path,
                 Path(settings.ROAD_DATA_DIRECTORY),
                 DrivingSide(driving_side),
                 self.report_progress,
+                assume_complete=assume_complete,
             )
         except (RoadImportError, OSError) as error:
             raise CommandError(str(error)) from error
