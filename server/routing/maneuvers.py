@@ -50,6 +50,10 @@ TYPE_BY_ENGINE_TYPE = {
     for engine_type in engine_types
 }
 
+# Valhalla says "Turn left to take the ramp" where a ramp leaves at over MAX_FORK_ANGLE degrees.
+TURN_TYPE_BY_RAMP_TYPE = {18: ManeuverType.RIGHT, 19: ManeuverType.LEFT}
+MAX_FORK_ANGLE = 30
+
 
 class EngineManeuver(TypedDict):
     type: int
@@ -57,6 +61,8 @@ class EngineManeuver(TypedDict):
     verbal_transition_alert_instruction: NotRequired[str]
     street_names: NotRequired[list[str]]
     begin_street_names: NotRequired[list[str]]
+    bearing_before: NotRequired[int]
+    bearing_after: NotRequired[int]
     length: float
     time: float
     begin_shape_index: int
@@ -79,7 +85,7 @@ class Maneuver(TypedDict):
 def convert_maneuver(maneuver: EngineManeuver) -> Maneuver:
     street_names = maneuver.get("begin_street_names") or maneuver.get("street_names") or [""]
     return {
-        "type": TYPE_BY_ENGINE_TYPE.get(maneuver["type"], ManeuverType.STRAIGHT),
+        "type": _convert_type(maneuver),
         "instruction": maneuver["instruction"],
         # Valhalla's other verbal texts contain a distance or the following manoeuvre.
         "spokenInstruction": maneuver.get(
@@ -92,3 +98,11 @@ def convert_maneuver(maneuver: EngineManeuver) -> Maneuver:
         "endIndex": maneuver["end_shape_index"],
         "roundaboutExit": maneuver.get("roundabout_exit_count"),
     }
+
+
+def _convert_type(maneuver: EngineManeuver) -> ManeuverType:
+    if maneuver["type"] in TURN_TYPE_BY_RAMP_TYPE:
+        turn_angle = (maneuver["bearing_after"] - maneuver["bearing_before"] + 180) % 360 - 180
+        if abs(turn_angle) > MAX_FORK_ANGLE:
+            return TURN_TYPE_BY_RAMP_TYPE[maneuver["type"]]
+    return TYPE_BY_ENGINE_TYPE.get(maneuver["type"], ManeuverType.STRAIGHT)

@@ -10,6 +10,7 @@ from routing.routes import compute_route
 from routing.tests.town import (
     TOWN_CENTER,
     create_point,
+    create_street,
     find_junction,
     generate_town,
     import_file,
@@ -59,6 +60,21 @@ def test_a_turn_has_its_direction_street_and_instruction(town_roads):
     assert (depart["type"], turn["type"], arrive["type"]) == ("depart", "right", "arrive")
     assert turn["streetName"] == "Central Avenue"
     assert turn["instruction"] == "Turn right onto Central Avenue."
+
+
+@pytest.mark.parametrize(
+    ("ramp_end", "expected_type"),
+    [((500, 400), "left"), ((500, -400), "right"), ((900, -100), "keep_right")],
+)
+def test_a_ramp_is_a_turn_or_a_fork_by_its_angle(import_ways, ramp_end, expected_type):
+    import_ways(
+        create_street("Main Road", (0, 0), (500, 0), (1000, 0), highway="primary"),
+        ({"highway": "motorway_link", "oneway": "yes"}, [(500, 0), ramp_end]),
+    )
+
+    route = compute_route(create_point(100, 0), create_point(*ramp_end))
+
+    assert route["maneuvers"][1]["type"] == expected_type
 
 
 def test_begin_index_is_the_polyline_point_of_the_turn(town_roads):
