@@ -187,6 +187,28 @@ describe("on the way to a job", () => {
   });
 });
 
+test("the 200 m trigger works for a job whose Navigation screen never opened", async () => {
+  const job = await app.acceptJob();
+
+  await emitFixNearVehicle(150);
+
+  const statuses = app.server.getJob(job.id).events.map(({ status }) => status);
+  expect(statuses.slice(-2)).toEqual(["en_route", "arriving"]);
+});
+
+test("fixes arrive every second from the tap on Accept, after which Android may be locked", async () => {
+  await app.startShift();
+  app.server.emitOffer();
+  await flushPromises();
+  app.faults.stallSockets();
+  app.faults.delayResponses("POST /offers/:id/accept");
+
+  void app.services.offers.acceptOffer();
+  await flushPromises();
+
+  expect(app.device.location.intervalMs).toBe(1_000);
+});
+
 test("a driver who is already beside the vehicle is arriving as soon as navigation starts", async () => {
   await app.acceptJob(VAN_POSITION);
   await app.services.jobs.startNavigation();

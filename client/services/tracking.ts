@@ -9,6 +9,7 @@ import { isDrivingStatus, isJobInProgress } from "@/lib/jobStatus";
 import type { Scheduler } from "@/lib/scheduler";
 import { isInsideZone } from "@/lib/zone";
 import type { Stores } from "@/stores";
+import type { OfferState } from "@/stores/offerStore";
 import { watchStore } from "@/stores/watchStore";
 
 import type { JobService } from "./jobs/jobService";
@@ -38,8 +39,12 @@ interface Dependencies {
   jobs: JobService;
   stores: Pick<
     Stores,
-    "auth" | "connection" | "job" | "location" | "permissions" | "shift" | "unit"
+    "auth" | "connection" | "job" | "location" | "offer" | "permissions" | "shift" | "unit"
   >;
+}
+
+function isAcceptanceUnanswered({ phase }: OfferState): boolean {
+  return phase === "accepting" || phase === "failed";
 }
 
 /** Tracks the van on shift and during a job, reports it to the server and triggers `arriving`. It needs no timer. */
@@ -67,6 +72,7 @@ export class TrackingService {
         ({ job }) => job !== null && isDrivingStatus(job.status),
         configureUpdates,
       ),
+      watchStore(stores.offer, isAcceptanceUnanswered, configureUpdates),
       watchStore(stores.permissions, (state) => state.location, configureUpdates),
       // Android refuses to start updates from the background, and the OS may have stopped them.
       device.system.onForegroundChange((isInForeground) => {
@@ -113,6 +119,8 @@ export class TrackingService {
     const { job } = stores.job.getState();
     if (stores.auth.getState().status !== "signedIn") return null;
     if (job && isDrivingStatus(job.status)) return DRIVING_MODE;
+    // Android changes the interval only in the foreground, which the app may leave before the job arrives.
+    if (isAcceptanceUnanswered(stores.offer.getState())) return DRIVING_MODE;
     return stores.shift.getState().isOnShift || isJobInProgress(job) ? WAITING_MODE : null;
   }
 
@@ -153,7 +161,8 @@ export class TrackingService {
     const { jobs, stores } = this.dependencies;
     const { job } = stores.job.getState();
     const { fix } = stores.location.getState();
-    if (job?.status !== "en_route" || !fix) return;
+    // A job stays `accepted` for as long as the Navigation screen has not been mounted.
+    if (!fix || (job?.status !== "accepted" && job?.status !== "en_route")) return;
     const isReliable =
       fix.accuracyM <= ARRIVING_MAX_ACCURACY_M && this.getFixAgeMs(fix) <= ARRIVING_MAX_FIX_AGE_MS;
     if (!isReliable || getDistanceM(fix, job) > ARRIVING_RADIUS_M) return;
