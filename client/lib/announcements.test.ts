@@ -80,6 +80,27 @@ test("joins a first turn that is near to the departure", () => {
   expect(texts[0]).toBe("Drive along Mill Street. Then turn left onto Ash Lane.");
 });
 
+test("leaves a first turn 140 m ahead of a parked van for its own announcement", () => {
+  const route = prepareRoute(
+    createRoute([
+      { type: "depart", streetName: "Mill Street", path: [[0, 140]] },
+      { type: "left", streetName: "Ash Lane", path: [[-600, 140]] },
+    ]),
+  );
+  const fix = createFix(0, 0, { speedMps: 0 });
+
+  expect(findDueAnnouncement(route, getProgressAt(route, 0), fix, []).stepIndexes).toEqual([0]);
+});
+
+test("speaks the exit of a roundabout on which the route starts", () => {
+  const texts = collectTexts([
+    { type: "depart", streetName: "Founders Circle", path: [[0, 30]] },
+    { type: "roundabout_exit", streetName: "Ash Lane", path: [[600, 30]] },
+  ]);
+
+  expect(texts[0]).toBe("Drive along Founders Circle. Then exit the roundabout onto Ash Lane.");
+});
+
 test("does not speak the exit of a small roundabout separately", () => {
   const texts = collectTexts([
     { type: "depart", streetName: "Mill Street", path: [[0, 598]] },

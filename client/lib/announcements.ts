@@ -2,7 +2,7 @@ import type { LocationFix } from "@/device/location";
 import type { Locale } from "@/device/system";
 
 import { createFormatter } from "./format";
-import type { GuidedRoute } from "./route";
+import { type GuidedRoute, isImpliedStep } from "./route";
 import type { RouteProgress } from "./routeProgress";
 
 const EARLY_LEAD_S = 35;
@@ -55,12 +55,10 @@ export function findDueAnnouncement(
   const speedMps = Math.max(MIN_SPEED_MPS, fix.speedMps ?? roadSpeedMps);
   const leadS = distanceM / speedMps;
   const silenceS = (timestamp - (history.at(-1)?.timestamp ?? -Infinity)) / 1000;
-  // A driver who pulls away from a turn or a stop soon reaches the road's speed.
-  const isNearFinalStage =
-    distanceM / Math.max(speedMps, roadSpeedMps) <= FINAL_LEAD_S + UTTERANCE_S;
 
   if (history.length === 0 && nextStepIndex === 1) {
-    const chainedSteps = isNearFinalStage ? listChainedSteps(route, 1, speedMps) : [];
+    const chainedSteps =
+      leadS <= FINAL_LEAD_S + UTTERANCE_S ? listChainedSteps(route, 1, speedMps) : [];
     return { stage: "final", stepIndexes: [0, ...chainedSteps], distanceM: 0, timestamp };
   }
 
@@ -78,6 +76,9 @@ export function findDueAnnouncement(
     };
   }
 
+  // A driver who pulls away from a turn or a stop soon reaches the road's speed.
+  const isNearFinalStage =
+    distanceM / Math.max(speedMps, roadSpeedMps) <= FINAL_LEAD_S + UTTERANCE_S;
   const isEarlyStageDue =
     leadS <= EARLY_LEAD_S &&
     !isNearFinalStage &&
@@ -106,14 +107,14 @@ export function formatAnnouncement(
   { stepIndexes, distanceM }: Announcement,
   distanceUnit: Locale["distanceUnit"],
 ): string {
-  const [first, ...chained] = stepIndexes.map((index) => route.steps[index].maneuver);
+  const [firstIndex, ...chainedIndexes] = stepIndexes;
+  const getInstruction = (index: number) => route.steps[index].maneuver.spokenInstruction;
   const opening =
     distanceM > MIN_SPEED_MPS * FINAL_LEAD_S
-      ? `In ${formatSpokenDistance(distanceM, distanceUnit)}, ${lowerFirstLetter(first.spokenInstruction)}`
-      : first.spokenInstruction;
-  const continuations = chained
-    // The instruction to enter a roundabout already names its exit.
-    .filter(({ type }) => type !== "roundabout_exit")
-    .map(({ spokenInstruction }) => `Then ${lowerFirstLetter(spokenInstruction)}`);
+      ? `In ${formatSpokenDistance(distanceM, distanceUnit)}, ${lowerFirstLetter(getInstruction(firstIndex))}`
+      : getInstruction(firstIndex);
+  const continuations = chainedIndexes
+    .filter((index) => !isImpliedStep(route, index))
+    .map((index) => `Then ${lowerFirstLetter(getInstruction(index))}`);
   return [opening, ...continuations].join(" ");
 }

@@ -2,15 +2,13 @@ import type { LocationFix } from "@/device/location";
 
 import { type Coordinate, getDistanceM } from "./geo";
 import type { GuidedRoute } from "./route";
-import { OFF_ROUTE_DISTANCE_M, type RouteProgress } from "./routeProgress";
-
-/** A less accurate fix neither advances the route nor starts a reroute. */
-export const MAX_GUIDANCE_ACCURACY_M = 50;
+import { getMaxErrorM, OFF_ROUTE_DISTANCE_M, type RouteProgress } from "./routeProgress";
 
 const MIN_REROUTE_INTERVAL_MS = 5_000;
 const MIN_REROUTE_DISTANCE_M = 50;
-/** `accuracyM` is a 68% radius. A fix falls outside three times that radius about once in 30,000. */
-const ACCURACY_FACTOR = 3;
+/** A less accurate fix may be an outlier, so later fixes must confirm it for CONFIRMATION_MS. */
+const MAX_CONCLUSIVE_ACCURACY_M = 10;
+const CONFIRMATION_MS = 3_000;
 
 export interface RouteRequest {
   origin: Coordinate;
@@ -38,8 +36,13 @@ export function isOffRoute(
   fix: LocationFix,
   destination: Coordinate,
 ): boolean {
+  if (progress.offRouteSince === null) return false;
+  const isConfirmed =
+    fix.accuracyM <= MAX_CONCLUSIVE_ACCURACY_M ||
+    Math.abs(fix.timestamp - progress.offRouteSince) >= CONFIRMATION_MS;
   return (
-    progress.offsetM > Math.max(OFF_ROUTE_DISTANCE_M, ACCURACY_FACTOR * fix.accuracyM) &&
+    isConfirmed &&
+    progress.offsetM > getMaxErrorM(fix) &&
     !isOnFinalApproach(route, progress, fix, destination)
   );
 }

@@ -57,6 +57,14 @@ export function prepareRoute(source: Route): GuidedRoute {
   return { ...line, source, steps, stepIndexes, grid: buildSegmentGrid(line) };
 }
 
+/** Whether the step leaves a roundabout whose entry instruction has already named the exit. */
+export function isImpliedStep({ steps }: GuidedRoute, stepIndex: number): boolean {
+  return (
+    steps[stepIndex]?.maneuver.type === "roundabout_exit" &&
+    steps[stepIndex - 1].maneuver.type === "roundabout"
+  );
+}
+
 /** Returns the change of direction from the road before `step` to the road after it, in degrees clockwise. */
 export function getExitAngle(route: GuidedRoute, { startM, endM }: RouteStep): number {
   const getBearingFrom = (distanceM: number) =>

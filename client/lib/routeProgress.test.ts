@@ -77,6 +77,18 @@ test("does not move backward on GPS noise", () => {
   );
 });
 
+test("keeps the turn ahead while the fixes of a stationary van drift past it", () => {
+  const fix = createFix(-8, 1002, { speedMps: 0, accuracyM: 10 });
+
+  expect(advanceFrom(twoTurnRoute, 988, fix).nextStepIndex).toBe(1);
+});
+
+test("follows a fix without speed that is too far away to be drift", () => {
+  const fix = createFix(0, 440, { speedMps: 0, accuracyM: 10 });
+
+  expect(advanceFrom(twoTurnRoute, 400, fix).travelledM).toBeCloseTo(440, 0);
+});
+
 test("keeps the last position while the driver is off the route", () => {
   const progress = advanceFrom(twoTurnRoute, 400, createFix(80, 400));
 

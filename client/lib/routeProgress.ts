@@ -20,6 +20,7 @@ const OPPOSITE_HEADING_COST_M = 50;
 const JUMP_COST_M = 12;
 const JUMP_SCALE_M = 10;
 const WRONG_WAY_ANGLE = 120;
+const MAX_STATIONARY_SPEED_MPS = 0.5;
 
 /** A point on the route. */
 interface RoutePosition {
@@ -33,6 +34,8 @@ interface RoutePosition {
 export interface RouteProgress extends RoutePosition {
   /** Distance from the last fix to the route. Above OFF_ROUTE_DISTANCE_M the position is the last matched one. */
   offsetM: number;
+  /** Timestamp of the first of the consecutive fixes whose `offsetM` is above OFF_ROUTE_DISTANCE_M. */
+  offRouteSince: number | null;
   /** Index of the step whose manoeuvre comes next. */
   nextStepIndex: number;
   distanceToManeuverM: number;
@@ -52,11 +55,23 @@ function describeProgress(
   return {
     ...position,
     offsetM,
+    offRouteSince: null,
     nextStepIndex: stepIndex + 1,
     distanceToManeuverM,
     remainingM: Math.max(0, route.lengthM - position.travelledM),
     remainingS: durationAfterS + maneuver.durationS * stepFraction,
   };
+}
+
+function keepPosition(previous: RouteProgress, fix: LocationFix, offsetM: number): RouteProgress {
+  const offRouteSince =
+    offsetM > OFF_ROUTE_DISTANCE_M ? (previous.offRouteSince ?? fix.timestamp) : null;
+  return { ...previous, offsetM, offRouteSince };
+}
+
+/** `accuracyM` is a 68% radius. A fix falls outside three times that radius about once in 30,000. */
+export function getMaxErrorM(fix: LocationFix): number {
+  return 3 * fix.accuracyM;
 }
 
 function projectOntoSegment(
@@ -101,27 +116,32 @@ function getMatchCost(previous: RoutePosition, candidate: RoutePosition, fix: Lo
   );
 }
 
-/** `match` is null if no segment is within OFF_ROUTE_DISTANCE_M of `fix`. */
+/** Returns `previous` if no segment is near `fix`. */
 function findBestMatch(
   route: GuidedRoute,
   previous: RoutePosition,
   fix: LocationFix,
-): { match: RoutePosition | null; minOffsetM: number } {
-  let match: RoutePosition | null = null;
+): RoutePosition {
+  let match = previous;
   let minCost = Infinity;
-  let minOffsetM = getDistanceM(fix, previous.point);
   for (const segmentIndex of findNearbySegments(route.grid, fix)) {
     const candidate = projectOntoSegment(route, segmentIndex, fix);
-    const offsetM = getDistanceM(fix, candidate.point);
-    minOffsetM = Math.min(minOffsetM, offsetM);
-    if (offsetM > OFF_ROUTE_DISTANCE_M) continue;
     const cost = getMatchCost(previous, candidate, fix);
     if (cost < minCost) {
       match = candidate;
       minCost = cost;
     }
   }
-  return { match, minOffsetM };
+  return match;
+}
+
+/** The fixes of a van that waits at a junction drift, and would carry the progress past its turn. */
+function isStationaryDrift(previous: RoutePosition, fix: LocationFix): boolean {
+  return (
+    fix.speedMps !== null &&
+    fix.speedMps <= MAX_STATIONARY_SPEED_MPS &&
+    getDistanceM(fix, previous.point) <= getMaxErrorM(fix)
+  );
 }
 
 /** Returns the progress of a driver who is `travelledM` along `route`. */
@@ -140,18 +160,17 @@ export function advanceProgress(
   previous: RouteProgress,
   fix: LocationFix,
 ): RouteProgress {
-  const { match, minOffsetM } = findBestMatch(route, previous, fix);
-  if (match === null) return { ...previous, offsetM: minOffsetM };
-
+  const match = findBestMatch(route, previous, fix);
   const offsetM = getDistanceM(fix, match.point);
+  if (offsetM > OFF_ROUTE_DISTANCE_M || isStationaryDrift(previous, fix))
+    return keepPosition(previous, fix, offsetM);
+
   const backwardM = previous.travelledM - match.travelledM;
   // A driver who has turned round is leaving the rest of the route, although the fix lies on it.
-  if (backwardM > 0 && getHeadingError(fix, match) > WRONG_WAY_ANGLE) {
-    return { ...previous, offsetM: getDistanceM(fix, previous.point) };
-  }
+  if (backwardM > 0 && getHeadingError(fix, match) > WRONG_WAY_ANGLE)
+    return keepPosition(previous, fix, getDistanceM(fix, previous.point));
   // A short step backward is GPS noise. A longer one is a driver who rejoined the route earlier on.
-  if (backwardM > 0 && backwardM <= OFF_ROUTE_DISTANCE_M) {
-    return { ...previous, offsetM };
-  }
+  if (backwardM > 0 && backwardM <= OFF_ROUTE_DISTANCE_M)
+    return keepPosition(previous, fix, offsetM);
   return describeProgress(route, match, offsetM);
 }

@@ -7,6 +7,7 @@ import { prepareRoute } from "./route";
 import { advanceProgress, getProgressAt } from "./routeProgress";
 
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+const DEVIATIONS_M = [7, 12];
 
 /** A full anticlockwise turn of radius 25 m that starts and ends 600 m north of the origin. */
 const FULL_CIRCLE = Array.from({ length: 15 }, (_, index) => {
@@ -35,10 +36,10 @@ const ROUTES = {
   ]),
 };
 
-function replayTrace(route, seed) {
+function replayTrace(route, options) {
   const result = { announcements: [], offRouteCount: 0, maxErrorM: 0 };
   let progress = getProgressAt(route, 0);
-  for (const { fix, travelledM } of createGpsTrace(route, { seed })) {
+  for (const { fix, travelledM } of createGpsTrace(route, options)) {
     progress = advanceProgress(route, progress, fix);
     const announcement = findDueAnnouncement(route, progress, fix, result.announcements);
     if (announcement) result.announcements.push(announcement);
@@ -56,7 +57,9 @@ function listAnnouncedSteps({ announcements }, expectedStage) {
 
 describe.each(Object.entries(ROUTES))("noisy GPS traces over %s", (_name, source) => {
   const route = prepareRoute(source);
-  const replays = SEEDS.map((seed) => replayTrace(route, seed));
+  const replays = DEVIATIONS_M.flatMap((deviationM) =>
+    SEEDS.map((seed) => replayTrace(route, { seed, deviationM })),
+  );
 
   test("every step has one final announcement, in order", () => {
     for (const replay of replays)

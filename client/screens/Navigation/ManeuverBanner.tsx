@@ -7,7 +7,7 @@ import { Icon } from "@/components/Icon";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useTheme } from "@/hooks/useTheme";
-import type { GuidedRoute } from "@/lib/route";
+import { type GuidedRoute, isImpliedStep } from "@/lib/route";
 import { abbreviateQuadrants } from "@/lib/streetNames";
 import type { GuidanceState } from "@/stores/guidanceStore";
 
@@ -58,10 +58,7 @@ function InstructionBanner({ route }: { route: GuidedRoute }): ReactElement {
   const distanceText = useDistanceText();
   const stepIndex = useAppStore("guidance", (state) => state.progress?.nextStepIndex ?? 1);
   const step = route.steps[stepIndex];
-  // The instruction to enter a roundabout already names its exit.
-  const followingStep = route.steps
-    .slice(stepIndex + 1, stepIndex + 3)
-    .find(({ maneuver }) => maneuver.type !== "roundabout_exit");
+  const followingStep = route.steps.at(stepIndex + (isImpliedStep(route, stepIndex + 1) ? 2 : 1));
 
   return (
     <BannerCard

@@ -4,7 +4,7 @@ import { estimateArrival } from "@/lib/arrivalEstimate";
 import { logFailure, runInBackground } from "@/lib/background";
 import { type Coordinate, getBearing } from "@/lib/geo";
 import { getReliableHeading } from "@/lib/heading";
-import { isOffRoute, MAX_GUIDANCE_ACCURACY_M } from "@/lib/reroute";
+import { isOffRoute } from "@/lib/reroute";
 import { type GuidedRoute, prepareRoute } from "@/lib/route";
 import { advanceProgress, getProgressAt, type RouteProgress } from "@/lib/routeProgress";
 import type { StoredDocument } from "@/services/persistence";
@@ -17,6 +17,9 @@ import { VoiceGuide } from "./VoiceGuide";
 
 const STALE_FIX_KEY = "guidance.staleFix";
 const STALE_FIX_MS = 12_000;
+// A less accurate or older fix neither advances the route nor starts a reroute.
+const MAX_FIX_ACCURACY_M = 50;
+const MAX_FIX_AGE_MS = 30_000;
 /** Further from the route than this, the map shows the fix itself. */
 const MAX_SNAP_DISTANCE_M = 30;
 
@@ -108,14 +111,16 @@ export class Trip {
     if (this.isStopped) return;
     const { device, stores } = this.dependencies;
     const { fix } = stores.location.getState();
-    const isInaccurate = fix !== null && fix.accuracyM > MAX_GUIDANCE_ACCURACY_M;
+    const now = device.clock.getTime();
+    const isUnreliable =
+      fix !== null && (fix.accuracyM > MAX_FIX_ACCURACY_M || now - fix.timestamp > MAX_FIX_AGE_MS);
 
     if (fix !== null) {
-      if (!isInaccurate) this.advanceRoute(fix);
-      if (!isInaccurate || this.position === null || this.current === null)
+      if (!isUnreliable) this.advanceRoute(fix);
+      if (!isUnreliable || this.position === null || this.current === null)
         this.position = this.getPosition(fix);
       if (this.current === null && !this.isRestoring) this.loader.requestFirstRoute(fix);
-      if (this.current?.isOffRoute && !isInaccurate) this.loader.requestReroute(fix);
+      if (this.current?.isOffRoute && !isUnreliable) this.loader.requestReroute(fix);
     }
 
     const status = this.getStatus();
@@ -128,10 +133,8 @@ export class Trip {
       route: this.current?.route ?? null,
       progress,
       position: this.position,
-      estimate: origin
-        ? estimateArrival(origin, this.destination, progress, device.clock.getTime())
-        : null,
-      hasWeakGps: this.isFixStale || isInaccurate,
+      estimate: origin ? estimateArrival(origin, this.destination, progress, now) : null,
+      hasWeakGps: this.isFixStale || isUnreliable,
     });
   }
 

@@ -10,6 +10,7 @@ import type { GuidanceDependencies } from "./dependencies";
 export class VoiceGuide {
   private route: GuidedRoute | null = null;
   private history: Announcement[] = [];
+  private travelledM = 0;
   private isOffRouteAnnounced = false;
 
   constructor(private readonly dependencies: Pick<GuidanceDependencies, "device" | "stores">) {}
@@ -21,6 +22,13 @@ export class VoiceGuide {
     }
     if (progress.offsetM > OFF_ROUTE_DISTANCE_M) return;
     this.isOffRouteAnnounced = false;
+    // A driver who rejoins the route further back needs the steps ahead again.
+    if (progress.travelledM < this.travelledM) {
+      this.history = this.history.filter(({ stepIndexes }) =>
+        stepIndexes.every((index) => index < progress.nextStepIndex),
+      );
+    }
+    this.travelledM = progress.travelledM;
     const announcement = findDueAnnouncement(route, progress, fix, this.history);
     if (announcement === null) return;
     // A muted announcement is recorded too, so that unmuting does not replay it.

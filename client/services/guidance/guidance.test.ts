@@ -81,6 +81,18 @@ describe("voice", () => {
     ]);
   });
 
+  test("repeats a missed turn for a driver who rejoins the route before it", async () => {
+    const app = await startTrip();
+    await app.setAirplaneMode(true);
+    await driveTo(app, 0, 955);
+    await driveTo(app, 0, 1100);
+
+    await driveTo(app, 0, 800);
+    await driveTo(app, 0, 955);
+
+    expect(app.device.speech.spokenTexts.at(-1)).toBe("In 150 feet, turn left onto Harbor Road.");
+  });
+
   test("skips the turns that were passed in a tunnel", async () => {
     const app = await startTrip();
 
@@ -103,6 +115,16 @@ describe("weak GPS", () => {
       hasWeakGps: true,
       progress: { travelledM: 0 },
     });
+  });
+
+  test("a cached fix that is a minute old announces no turn", async () => {
+    const app = await startTrip();
+    await app.clock.advanceTime(120_000);
+
+    await driveTo(app, 0, 955, { timestamp: app.clock.getTime() - 60_000 });
+
+    expect(app.device.speech.spokenTexts).toEqual(["Drive along Mill Street."]);
+    expect(app.getState("guidance").hasWeakGps).toBe(true);
   });
 
   test("is reported after 12 s without a fix, until the next one", async () => {

@@ -113,6 +113,24 @@ describe("rerouting", () => {
     expect(getRoute).not.toHaveBeenCalled();
   });
 
+  test("ignores two outliers in a row among fixes with an accuracy of 18 m", async () => {
+    const app = await startTrip();
+    const getRoute = spyOnRouteRequests(app);
+
+    for (const eastM of [30, 61, 56, 35]) await driveTo(app, eastM, 100, { accuracyM: 18 });
+
+    expect(getRoute).not.toHaveBeenCalled();
+  });
+
+  test("starts once fixes with an accuracy of 18 m have been off the route for 3 s", async () => {
+    const app = await startTrip();
+    const getRoute = spyOnRouteRequests(app);
+
+    for (const eastM of [56, 60, 64, 68]) await driveTo(app, eastM, 100, { accuracyM: 18 });
+
+    expect(getRoute).toHaveBeenCalledTimes(1);
+  });
+
   test("waits 5 s between requests, however far the driver moves", async () => {
     const app = await startTrip();
     const getRoute = spyOnRouteRequests(app);
