@@ -1,34 +1,18 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 
-import { test as base, expect } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import accounts from "../dev/accounts.json";
 import { ROOT_DIRECTORY } from "../dev/runner/paths";
 import { getPublicKey } from "../dev/simulator/signatures";
-import type { TestServer } from "../dev/testing/startTestServer";
 import { AdminSite } from "./support/AdminSite";
 import { DriverApp } from "./support/DriverApp";
-import { startProductionServer } from "./support/startProductionServer";
+import { SUPERUSER, productionTest as test } from "./support/productionFixtures";
 
-const SUPERUSER = { email: "owner@operator.example", password: randomUUID() };
 const DRIVER = { email: "maya@operator.example", password: randomUUID() };
 const UNIT_SERIAL = "KV-0142";
 const PASSWORD_LINK_PATTERN = /https:\S+\/account\/set-password#[\w.-]+/;
-
-const test = base.extend<{ server: TestServer }>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, provideFixture) => {
-      const server = await startProductionServer(SUPERUSER);
-      await provideFixture(server);
-      await server.stopServer();
-    },
-    { timeout: 300_000 },
-  ],
-});
-
-test.use({ ignoreHTTPSErrors: true });
 
 test("an operator goes from an empty database to a paid job through the admin", async ({
   context,

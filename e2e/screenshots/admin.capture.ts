@@ -7,7 +7,7 @@ import accounts from "../../dev/accounts.json";
 import { ROOT_DIRECTORY } from "../../dev/runner/paths";
 import { AdminSite, DESKTOP_VIEWPORT } from "../support/AdminSite";
 import { test as base, expect } from "../support/fixtures";
-import { startProductionServer } from "../support/startProductionServer";
+import { productionTest, SUPERUSER } from "../support/productionFixtures";
 import { createBusyFleet } from "./busyFleet";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -22,7 +22,7 @@ const test = base.extend<{ admin: AdminSite }>({
   },
 });
 
-test.use({ deviceScaleFactor: 1, ignoreHTTPSErrors: true });
+test.use({ deviceScaleFactor: 1 });
 
 /** Writes screenshots/admin-<width>-<theme>/<name>.png once `expectedText` is on the page. */
 async function capturePage(page: Page, name: string, expectedText: string): Promise<void> {
@@ -160,31 +160,25 @@ test("Admin: statements, notifications and API keys", async ({ admin, page, serv
   await capturePage(page, "no-access", "No access");
 });
 
-test("Admin: a new installation", async ({ page }) => {
-  const superuser = { email: "owner@operator.example", password: randomUUID() };
-  const server = await startProductionServer(superuser);
-  try {
-    const admin = new AdminSite(page, server.apiUrl);
-    await admin.openSite();
-    await capturePage(page, "sign-in", "Kilovan Dispatch");
-    await admin.signIn({ ...superuser, password: randomUUID() });
-    await capturePage(page, "sign-in-refused", "incorrect");
-    await admin.signIn(superuser);
-    await capturePage(page, "overview-empty", "Set up your fleet");
-    await admin.clickLink("Add a zone");
-    await capturePage(page, "zone-add", "Upload or paste");
-    await admin.openSection("Jobs");
-    await capturePage(page, "jobs-empty", "Nothing here yet");
+productionTest("Admin: a new installation", async ({ page, server }) => {
+  const admin = new AdminSite(page, server.apiUrl);
+  await admin.openSite();
+  await capturePage(page, "sign-in", "Kilovan Dispatch");
+  await admin.signIn({ ...SUPERUSER, password: randomUUID() });
+  await capturePage(page, "sign-in-refused", "incorrect");
+  await admin.signIn(SUPERUSER);
+  await capturePage(page, "overview-empty", "Set up your fleet");
+  await admin.clickLink("Add a zone");
+  await capturePage(page, "zone-add", "Upload or paste");
+  await admin.openSection("Jobs");
+  await capturePage(page, "jobs-empty", "Nothing here yet");
 
-    await admin.openSection("Dispatchers");
-    await admin.clickLink("Add dispatcher");
-    await admin.fillFields({ "Email address": "dana@operator.example" });
-    await capturePage(page, "dispatcher-add", "invitation");
-    await admin.submitForm("Add dispatcher");
-    await capturePage(page, "dispatcher", "Not set yet");
-    await admin.openSection("Dispatchers");
-    await capturePage(page, "dispatchers", "Superuser");
-  } finally {
-    await server.stopServer();
-  }
+  await admin.openSection("Dispatchers");
+  await admin.clickLink("Add dispatcher");
+  await admin.fillFields({ "Email address": "dana@operator.example" });
+  await capturePage(page, "dispatcher-add", "invitation");
+  await admin.submitForm("Add dispatcher");
+  await capturePage(page, "dispatcher", "Not set yet");
+  await admin.openSection("Dispatchers");
+  await capturePage(page, "dispatchers", "Superuser");
 });

@@ -66,4 +66,6 @@ class UnitForm(forms.ModelForm[Unit]):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        self.fields["serial"].disabled = not self.instance._state.adding
+        # The admin removes the model's fields for a user who may only view the unit.
+        if "serial" in self.fields:
+            self.fields["serial"].disabled = not self.instance._state.adding

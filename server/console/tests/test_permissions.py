@@ -30,6 +30,13 @@ def urls(db):
     return create_page_urls()
 
 
+@pytest.fixture
+def viewer_client(db):
+    user = UserFactory(is_staff=True)
+    user.user_permissions.set(Permission.objects.filter(codename__startswith="view_"))
+    return create_client(user)
+
+
 def send_request(client, url, data=None):
     """Use the method that reads the page: previews accept only POST."""
     return client.post(url, data) if url.endswith("/preview/") else client.get(url)
@@ -85,15 +92,18 @@ def test_staff_without_permissions_see_no_overview():
     assert job.vehicle_model not in get_text(response)
 
 
-def test_view_permissions_allow_no_write(urls):
-    user = UserFactory(is_staff=True)
-    user.user_permissions.set(Permission.objects.filter(codename__startswith="view_"))
-    client = create_client(user)
-    data = get_hidden_values(client, "/admin/")
+def test_view_permissions_open_the_record_pages(viewer_client, urls):
+    record_urls = [url for url in urls if url.endswith("/change/") and "/dispatcher/" not in url]
+
+    assert {viewer_client.get(url).status_code for url in record_urls} == {200}
+
+
+def test_view_permissions_allow_no_write(viewer_client, urls):
+    data = get_hidden_values(viewer_client, "/admin/")
     read_only_views = ("_changelist", "_preview", "_download")
     write_urls = [url for url in urls if not resolve(url).url_name.endswith(read_only_views)]
 
-    assert {client.post(url, data).status_code for url in write_urls} == {403}
+    assert {viewer_client.post(url, data).status_code for url in write_urls} == {403}
 
 
 def test_dispatcher_reaches_everything_except_staff_accounts_and_deletion(dispatcher_client, urls):
