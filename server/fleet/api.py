@@ -2,6 +2,7 @@
 
 from typing import cast
 
+from django.db.models import QuerySet
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework.authentication import BaseAuthentication
@@ -17,10 +18,13 @@ from fleet.models import Driver
 class DriverAuthentication(BaseAuthentication):
     """Resolves the bearer token of a valid sign-in to its driver in one query."""
 
+    def __init__(self, drivers: QuerySet[Driver]) -> None:
+        self._drivers = drivers
+
     def authenticate(self, request: Request) -> tuple[None, Driver]:
         token = get_credential(request, "Bearer")
         try:
-            return None, Driver.objects.get(
+            return None, self._drivers.get(
                 user__sign_ins=decode_access_token(token).sign_in_id,
                 user__sign_ins__revoked_at=None,
                 user__is_active=True,
@@ -41,8 +45,12 @@ class DriverScheme(OpenApiAuthenticationExtension):
 class DriverUploadView(APIView):
     """Requires a driver, who may be suspended."""
 
-    authentication_classes = (DriverAuthentication,)
     permission_classes = ()
+    # Decides which columns and relations `driver` is loaded with.
+    driver_queryset = Driver.objects.all()
+
+    def get_authenticators(self) -> list[BaseAuthentication]:
+        return [DriverAuthentication(self.driver_queryset)]
 
     @property
     def driver(self) -> Driver:

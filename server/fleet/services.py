@@ -133,8 +133,8 @@ def record_location(
 
 
 def record_unit_soc(driver: Driver, soc: int) -> None:
-    if driver.unit_id is not None:
-        Unit.objects.filter(serial=driver.unit_id).exclude(last_soc=soc).update(last_soc=soc)
+    if driver.unit is not None and driver.unit.last_soc != soc:
+        Unit.objects.filter(serial=driver.unit.serial).update(last_soc=soc)
 
 
 def has_active_job(driver: Driver) -> bool:

@@ -9,6 +9,7 @@ from common.geo import Coordinate
 from common.serializers import validate_input
 from fleet import services
 from fleet.api import DriverView
+from fleet.models import Driver
 from fleet.serializers import (
     DriverSerializer,
     LocationReportSerializer,
@@ -61,6 +62,9 @@ class ShiftView(DriverView):
 
 
 class LocationView(DriverView):
+    # This is most of the API's traffic, and the ORM's time per query grows with its columns.
+    driver_queryset = Driver.objects.select_related("unit").only("status", "unit__last_soc")
+
     @extend_schema(
         operation_id="reportLocation", request=LocationReportSerializer, responses={204: None}
     )

@@ -68,3 +68,10 @@ def test_invalid_value_names_its_field(driver_client, field, value):
 def test_query_count(driver_client, django_assert_num_queries, unit_soc, query_count):
     with django_assert_num_queries(query_count):
         report_location(driver_client, unitSoc=unit_soc)
+
+
+def test_unchanged_unit_soc_takes_no_query(driver_client, django_assert_num_queries):
+    report_location(driver_client, unitSoc=42)
+
+    with django_assert_num_queries(2):
+        report_location(driver_client, unitSoc=42)
