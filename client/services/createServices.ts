@@ -18,6 +18,7 @@ import { HistoryService } from "./history/historyService";
 import { subscribeToCancellations } from "./jobs/cancellationAlert";
 import { JobReconciler } from "./jobs/jobReconciler";
 import { JobService } from "./jobs/jobService";
+import { MapTileService } from "./mapTiles";
 import { OfferService } from "./offers";
 import { JobRecords } from "./outbox/jobRecords";
 import { OutboxService } from "./outbox/outboxService";
@@ -44,6 +45,7 @@ export interface Services {
   guidance: GuidanceService;
   history: HistoryService;
   jobs: JobService;
+  mapTiles: MapTileService;
   offers: OfferService;
   outbox: OutboxService;
   permissions: PermissionService;
@@ -102,6 +104,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
   const shift = new ShiftService({ ...base, auth, permissions });
   const tracking = new TrackingService({ ...base, jobs });
   const guidance = new GuidanceService(base);
+  const mapTiles = new MapTileService({ ...base, queryClient });
   const history = new HistoryService({ ...base, queryClient });
   const unit = new UnitService({ ...base, auth, permissions });
   const charging = new ChargingService({ ...base, jobs, outbox, reconciler, unit });
@@ -138,6 +141,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
       ...reconciler.subscribeToEvents(),
       ...offers.subscribeToEvents(),
       ...tracking.subscribeToEvents(),
+      ...mapTiles.subscribeToEvents(),
       ...history.subscribeToEvents(),
       ...subscribeToPush({ ...base, offers, reconciler }),
       ...subscribeToServerSync({ ...base, auth, offers, outbox, reconciler, records }),
@@ -172,6 +176,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
     guidance,
     history,
     jobs,
+    mapTiles,
     offers,
     outbox,
     permissions,

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from "react-native";
 import { fonts } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
-/** Routes and streets come from OpenStreetMap, whose licence requires this credit on either map. */
+/** Routes and streets come from OpenStreetMap, so either map must name the source and its licence. */
 export const MapCredit = memo(function MapCredit({ bottom }: { bottom: number }): ReactElement {
   const { map } = useTheme();
   return (
@@ -12,7 +12,7 @@ export const MapCredit = memo(function MapCredit({ bottom }: { bottom: number })
       allowFontScaling={false}
       style={[styles.credit, { bottom: bottom + 6, color: map.label, backgroundColor: map.land }]}
     >
-      © OpenStreetMap
+      © OpenStreetMap contributors · ODbL
     </Text>
   );
 });

@@ -7,34 +7,35 @@ import { type Bounds, buildPathData, getZoomScale, type Point } from "@/lib/map/
 
 import { getPathTransform } from "./SceneCanvas";
 
-export const ROUTE_WIDTH = 9;
 export const ROUTE_GLOW_FACTOR = 2.4;
 
+// Screen points.
+const MAX_ROUTE_WIDTH = 9;
 const MIN_ROUTE_WIDTH = 4.5;
+
+/** Returns the route's stroke width in world units. */
+export function getRouteWidth(zoom: number): number {
+  const screenWidth = MAX_ROUTE_WIDTH - 2 * Math.max(0, FOLLOW_ZOOM - zoom);
+  return Math.max(MIN_ROUTE_WIDTH, screenWidth) / getZoomScale(zoom);
+}
 
 interface RouteLineProps {
   points: readonly Point[];
   /** The bounds and zoom of the enclosing SceneCanvas. */
   bounds: Bounds;
   zoom: number;
-  isDashed?: boolean;
 }
 
 export const RouteLine = memo(function RouteLine({
   points,
   bounds,
   zoom,
-  isDashed = false,
 }: RouteLineProps): ReactElement | null {
   const { map } = useTheme();
   const pathData = useMemo(() => buildPathData(points, points[0]), [points]);
   if (points.length === 0) return null;
 
-  const screenWidth = Math.min(
-    ROUTE_WIDTH,
-    Math.max(MIN_ROUTE_WIDTH, ROUTE_WIDTH - 2 * (FOLLOW_ZOOM - zoom)),
-  );
-  const width = screenWidth / getZoomScale(zoom);
+  const width = getRouteWidth(zoom);
   return (
     <G
       transform={getPathTransform(points[0], bounds, zoom)}
@@ -42,20 +43,9 @@ export const RouteLine = memo(function RouteLine({
       stroke={map.route}
       strokeLinejoin="round"
     >
-      {isDashed ? (
-        <Path
-          d={pathData}
-          strokeWidth={width * 0.6}
-          strokeDasharray={[width, width * 1.5]}
-          strokeLinecap="round"
-        />
-      ) : (
-        <>
-          {/* The glow's butt caps let two sections of the route meet without a brighter overlap. */}
-          <Path d={pathData} strokeWidth={width * ROUTE_GLOW_FACTOR} strokeOpacity={0.22} />
-          <Path d={pathData} strokeWidth={width} strokeLinecap="round" />
-        </>
-      )}
+      {/* The glow's butt caps let two sections of the route meet without a brighter overlap. */}
+      <Path d={pathData} strokeWidth={width * ROUTE_GLOW_FACTOR} strokeOpacity={0.22} />
+      <Path d={pathData} strokeWidth={width} strokeLinecap="round" />
     </G>
   );
 });

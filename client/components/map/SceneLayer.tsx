@@ -105,7 +105,6 @@ interface SceneLayerProps {
   worldOrigin: Point;
   route: MeasuredLine | null;
   farRoute: readonly Coordinate[];
-  dashedLine: readonly Coordinate[];
 }
 
 /** Everything that stays still between fixes, on one canvas. */
@@ -114,18 +113,15 @@ export const SceneLayer = memo(function SceneLayer({
   worldOrigin,
   route,
   farRoute,
-  dashedLine,
 }: SceneLayerProps): ReactElement {
   const tiles = useMapTiles(scene);
   const farPoints = useMemo(() => farRoute.map(projectCoordinate), [farRoute]);
-  const dashedPoints = useMemo(() => dashedLine.map(projectCoordinate), [dashedLine]);
   const { bounds, zoom } = scene;
 
   return (
     <SceneCanvas bounds={bounds} zoom={zoom} worldOrigin={worldOrigin}>
       <Features tiles={tiles} scene={scene} />
       <Labels tiles={tiles} scene={scene} route={route} />
-      <RouteLine points={dashedPoints} bounds={bounds} zoom={zoom} isDashed />
       <RouteLine points={farPoints} bounds={bounds} zoom={zoom} />
     </SceneCanvas>
   );

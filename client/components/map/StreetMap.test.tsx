@@ -1,14 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { Text } from "react-native-svg";
+import { Path, Text } from "react-native-svg";
 
 import * as labels from "@/lib/map/labels";
 import * as projection from "@/lib/map/projection";
 import { encodePolyline } from "@/lib/polyline";
 
+import { createTestApp } from "../../../dev/testing/createTestApp";
 import { pressButton, renderApp, runStep } from "../../../dev/testing/renderApp";
 import { createCoordinate } from "../../../dev/testing/routes";
 import { driveTo, startTrip } from "../../../dev/testing/startTrip";
+import { SceneLayer } from "./SceneLayer";
 import { StreetMap } from "./StreetMap";
 
 const FEATURES = {
@@ -30,13 +32,17 @@ async function openMap(reply = { status: 200, data: FEATURES }) {
   return app;
 }
 
+function listLabels() {
+  return screen.UNSAFE_queryAllByType(Text).map(({ props }) => props.children);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test("labels the server's streets and credits OpenStreetMap", async () => {
   await openMap();
 
-  expect(screen.UNSAFE_getAllByType(Text).map(({ props }) => props.children)).toContain("Ash Ave");
-  expect(screen.getByText("© OpenStreetMap")).toBeOnTheScreen();
+  expect(listLabels()).toContain("Ash Ave");
+  expect(screen.getByText("© OpenStreetMap contributors · ODbL")).toBeOnTheScreen();
 });
 
 test("a fix rebuilds only the near section of the route", async () => {
@@ -49,6 +55,54 @@ test("a fix rebuilds only the near section of the route", async () => {
 
   expect(buildPathData).toHaveBeenCalledTimes(3);
   expect(placeLabels).not.toHaveBeenCalled();
+});
+
+test("a fix moves the straight line without redrawing the streets", async () => {
+  const app = await createTestApp();
+  app.faults.rejectRequests("GET /route", 422, "no_route");
+  await app.acceptJob();
+  await renderApp(app, StreetMap);
+  const listScenePaths = () =>
+    screen
+      .UNSAFE_getByType(SceneLayer.type)
+      .findAllByType(Path)
+      .map(({ props }) => props.d);
+  const initialPaths = listScenePaths();
+
+  await runStep(() => driveTo(app, 0, 20));
+
+  expect(listScenePaths()).toEqual(initialPaths);
+});
+
+describe("after a restart in airplane mode", () => {
+  const LAST_STREET = {
+    name: "Oak Avenue",
+    kind: "major",
+    polyline: encodePolyline([createCoordinate(-600, 1750), createCoordinate(-350, 1750)]),
+  };
+
+  async function restartAt(eastM, northM) {
+    const app = await openMap({ status: 200, data: { ...FEATURES, streets: [LAST_STREET] } });
+    screen.unmount();
+    await app.setAirplaneMode(true);
+    await app.restartApp();
+    await driveTo(app, eastM, northM);
+    await renderApp(app, StreetMap);
+  }
+
+  test("the streets along the route are drawn", async () => {
+    await restartAt(-600, 1700);
+
+    expect(listLabels()).toContain("Oak Ave");
+  });
+
+  test("the overview falls back to the streets along the route", async () => {
+    await restartAt(-600, 1300);
+
+    await pressButton("Show the whole route");
+
+    expect(listLabels()).toContain("Oak Ave");
+  });
 });
 
 test("requests each tile once during a drive", async () => {

@@ -8,9 +8,10 @@ import { useTheme } from "@/hooks/useTheme";
 import { getBounds, getZoomScale, projectCoordinate } from "@/lib/map/projection";
 
 import { AnimatedMarker } from "./AnimatedMarker";
+import { DashedLine } from "./DashedLine";
 import { MapCredit } from "./MapCredit";
 import { DriverMarker, VehicleMarker } from "./markers";
-import { ROUTE_GLOW_FACTOR, ROUTE_WIDTH, RouteLine } from "./RouteLine";
+import { getRouteWidth, ROUTE_GLOW_FACTOR, RouteLine } from "./RouteLine";
 import { SceneCanvas } from "./SceneCanvas";
 import { SceneLayer } from "./SceneLayer";
 import { useCameraTarget } from "./useCameraTarget";
@@ -47,10 +48,7 @@ export function StreetMap(props: MapViewProps): ReactElement {
   });
 
   const nearPoints = useMemo(() => nearRoute.map(projectCoordinate), [nearRoute]);
-  const nearBounds = getBounds(
-    nearPoints,
-    (ROUTE_WIDTH * ROUTE_GLOW_FACTOR) / getZoomScale(scene.zoom),
-  );
+  const nearBounds = getBounds(nearPoints, getRouteWidth(scene.zoom) * ROUTE_GLOW_FACTOR);
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
@@ -62,13 +60,15 @@ export function StreetMap(props: MapViewProps): ReactElement {
           style={[styles.map, { backgroundColor: map.land }]}
         >
           <Animated.View style={[styles.world, worldStyle]}>
-            <SceneLayer
-              scene={scene}
-              worldOrigin={worldOrigin}
-              route={route}
-              farRoute={farRoute}
-              dashedLine={dashedLine}
-            />
+            <SceneLayer scene={scene} worldOrigin={worldOrigin} route={route} farRoute={farRoute} />
+            {dashedLine.length > 0 && (
+              <DashedLine
+                from={dashedLine[0]}
+                to={dashedLine[1]}
+                scene={scene}
+                worldOrigin={worldOrigin}
+              />
+            )}
             {nearPoints.length > 0 && (
               <SceneCanvas bounds={nearBounds} zoom={scene.zoom} worldOrigin={worldOrigin}>
                 <RouteLine points={nearPoints} bounds={nearBounds} zoom={scene.zoom} />

@@ -9,7 +9,7 @@ import {
   panCamera,
   zoomCamera,
 } from "./camera";
-import { projectCoordinate } from "./projection";
+import { getZoomScale, projectCoordinate } from "./projection";
 import { updateScene } from "./scene";
 
 const viewport = { width: 390, height: 844, insets: { top: 180, bottom: 280 } };
@@ -87,4 +87,10 @@ describe("a scene", () => {
   test("is replaced after a turn, to keep its labels upright", () => {
     expect(updateScene(scene, createCamera(0, 180), viewport).bearing).toBe(180);
   });
+});
+
+test("the smallest scale has a determinant that Android does not round to zero", () => {
+  const { zoom } = zoomCamera(createCamera(0), 1e-9, { x: 0, y: 0 });
+
+  expect(getZoomScale(zoom) ** 2).toBeGreaterThan(1e-5);
 });

@@ -17,7 +17,8 @@ export const MODE_CHANGE_DURATION_MS = 450;
 /** Keeps the markers inside the visible area, and clear of the buttons at its sides. */
 const OVERVIEW_PADDING = { x: 84, y: 44 };
 
-const MIN_ZOOM = 8;
+/** Android ignores a transform whose determinant is below 1e-5, which the map's is below zoom 8.7. */
+const MIN_ZOOM = 9;
 const MAX_ZOOM = 18;
 /** The driver sits this far down the visible area, which leaves most of it for the road ahead. */
 const ANCHOR_HEIGHT_FRACTION = 0.7;

@@ -1,10 +1,12 @@
 import type { BoundingBox } from "@/api/driverApi";
 import type { MapFeatures, MapStreet } from "@/api/types";
 
-import { decodePolyline } from "../polyline";
+import { decodePolyline, getPointAtDistance, type MeasuredLine } from "../polyline";
 import { findStraightRuns, type StreetRun } from "./labels";
 import {
+  type Bounds,
   buildPathData,
+  getBounds,
   type Point,
   projectCoordinate,
   unprojectPoint,
@@ -14,6 +16,9 @@ import type { Scene } from "./scene";
 
 /** A tile at this level is about 1 km across and holds every street in full detail. */
 const MAX_TILE_LEVEL = 15;
+const ROUTE_SAMPLE_SPACING_M = 100;
+/** World units on each side of a route. It exceeds half the width of the view that follows the driver. */
+const ROUTE_MARGIN = 400;
 
 /** A tile of the standard XYZ grid. Its bounding box never changes, which makes it cacheable. */
 export interface TileId {
@@ -49,9 +54,7 @@ export function getTileBoundingBox(tile: TileId): BoundingBox {
   return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
 
-/** Returns the tiles that cover `scene`. Each is at least 512 screen points across. */
-export function listSceneTiles({ bounds, zoom }: Scene): TileId[] {
-  const level = Math.min(MAX_TILE_LEVEL, Math.floor(zoom) - 1);
+function listTiles(bounds: Bounds, level: number): TileId[] {
   const size = WORLD_SIZE / 2 ** level;
   const tiles: TileId[] = [];
   for (let row = Math.floor(bounds.top / size); row * size < bounds.bottom; row += 1) {
@@ -60,6 +63,22 @@ export function listSceneTiles({ bounds, zoom }: Scene): TileId[] {
     }
   }
   return tiles;
+}
+
+/** Returns the tiles that cover `scene`. Each is at least 512 screen points across. */
+export function listSceneTiles({ bounds, zoom }: Scene): TileId[] {
+  return listTiles(bounds, Math.min(MAX_TILE_LEVEL, Math.floor(zoom) - 1));
+}
+
+/** Returns the most detailed tiles along `route`, in driving order. */
+export function listRouteTiles(route: MeasuredLine): TileId[] {
+  const tilesByKey = new Map<string, TileId>();
+  for (let distanceM = 0; distanceM <= route.lengthM; distanceM += ROUTE_SAMPLE_SPACING_M) {
+    const point = projectCoordinate(getPointAtDistance(route, distanceM));
+    for (const tile of listTiles(getBounds([point], ROUTE_MARGIN), MAX_TILE_LEVEL))
+      tilesByKey.set(getTileKey(tile), tile);
+  }
+  return [...tilesByKey.values()];
 }
 
 function projectPolyline(encoded: string): Point[] {
