@@ -97,6 +97,8 @@ const config: ExpoConfig = {
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // The app is in English, so a right-to-left system language must not mirror it.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-location",
       {

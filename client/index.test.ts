@@ -27,6 +27,10 @@ jest.mock("./services/createServices", () => ({
 
 const API_URL = "https://dispatch.example.com";
 
+globalThis.XMLHttpRequest = jest.fn();
+// The first load transforms the whole app, which on a cold cache would exceed a test's timeout.
+jest.requireActual("./index");
+
 let reactNative;
 let testingLibrary;
 
@@ -47,7 +51,6 @@ async function renderRootComponent() {
 beforeEach(() => {
   jest.resetModules();
   delete process.env.EXPO_PUBLIC_API_URL;
-  globalThis.XMLHttpRequest = jest.fn();
   jest.spyOn(console, "warn").mockClear();
   reactNative = jest.requireActual("react-native");
   testingLibrary = jest.requireActual("@testing-library/react-native/pure");
