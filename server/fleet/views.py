@@ -8,8 +8,7 @@ from common.api import PublicView
 from common.geo import Coordinate
 from common.serializers import validate_input
 from fleet import services
-from fleet.api import DriverView
-from fleet.models import Driver
+from fleet.api import SIGNED_IN_DRIVERS, DriverView
 from fleet.serializers import (
     DriverSerializer,
     LocationReportSerializer,
@@ -63,7 +62,7 @@ class ShiftView(DriverView):
 
 class LocationView(DriverView):
     # This is most of the API's traffic, and the ORM's time per query grows with its columns.
-    driver_queryset = Driver.objects.select_related("unit").only("status", "unit__last_soc")
+    driver_queryset = SIGNED_IN_DRIVERS.select_related("unit").only("status", "unit__last_soc")
 
     @extend_schema(
         operation_id="reportLocation", request=LocationReportSerializer, responses={204: None}

@@ -36,6 +36,14 @@ def test_keeps_the_sign_in_of_another_device(api_client, driver, tokens):
     assert get_me(api_client, other_tokens).status_code == 200
 
 
+def test_sign_in_of_another_device_does_not_validate_a_revoked_token(api_client, driver, tokens):
+    issue_token_pair(driver.user)
+
+    sign_out(api_client, tokens)
+
+    assert get_me(api_client, tokens).status_code == 401
+
+
 def test_ends_the_shift_and_clears_the_push_token(api_client, driver, tokens):
     set_push_token(driver, "phone-1")
 
