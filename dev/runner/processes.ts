@@ -29,6 +29,16 @@ export function trackProcess(child: ChildProcess): void {
   child.once("exit", () => runningProcesses.delete(child));
 }
 
+/** Celery's beat process outlives a worker that is killed. A detached child leads its own group. */
+function killDescendants({ pid }: ChildProcess): void {
+  try {
+    if (pid) process.kill(-pid, "SIGKILL");
+  } catch (error) {
+    // Linux reports an empty group as ESRCH, and macOS a group of zombies as EPERM.
+    if (!["ESRCH", "EPERM"].includes((error as NodeJS.ErrnoException).code ?? "")) throw error;
+  }
+}
+
 function spawnPython({
   name,
   args,
@@ -40,7 +50,9 @@ function spawnPython({
     cwd: ROOT_DIRECTORY,
     env: environment as NodeJS.ProcessEnv,
     stdio: ["ignore", "pipe", "pipe"],
+    detached: true,
   });
+  child.once("exit", () => killDescendants(child));
   createInterface({ input: child.stdout }).on("line", (line) => logLine(name, line));
   trackProcess(child);
   return child;
