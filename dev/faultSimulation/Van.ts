@@ -36,6 +36,8 @@ export class Van {
     this.connection = new ServerConnection(this.clock, this.trace);
     this.app = new TestApp({ clock, network: this.connection, apiUrl });
     this.app.faults.interceptRequests("*", createRequestInterceptor(this.faults, this.clock));
+    // Routes cost the most server time and have no effect on pay.
+    this.app.faults.rejectRequests("GET /route", 422, "no_route");
     this.process = this.launchApp();
   }
 

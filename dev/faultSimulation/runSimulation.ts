@@ -10,7 +10,7 @@ import { Van } from "./Van";
 export const JOBS_PER_SHIFT = 10;
 
 const SERVER_ENVIRONMENT = {
-  ACCESS_TOKEN_LIFETIME_SECONDS: "5",
+  ACCESS_TOKEN_LIFETIME_SECONDS: "15",
   DATABASE_POOL_SIZE: "4",
   // Each server imports the town into its own directory, because they start at the same time.
   ROAD_DATA_DIRECTORY: undefined,
@@ -26,6 +26,7 @@ export interface SimulationOptions {
   serverCount: number;
   /** Runs only this shift, counted from 1. */
   shiftNumber?: number;
+  onServerStart?(server: TestServer): void;
   onShiftEnd?(result: SimulationResult): void;
 }
 
@@ -72,6 +73,7 @@ export async function runSimulation({
   jobCount,
   serverCount,
   shiftNumber,
+  onServerStart,
   onShiftEnd,
 }: SimulationOptions): Promise<SimulationResult> {
   const plans = createJobPlans(seed, jobCount);
@@ -82,6 +84,7 @@ export async function runSimulation({
 
   async function runServer(): Promise<void> {
     const server = await startTestServer({ environment: SERVER_ENVIRONMENT });
+    onServerStart?.(server);
     try {
       // The invariant does not depend on push delivery.
       await server.stack.stopProcess("celery");

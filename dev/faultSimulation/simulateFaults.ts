@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 
 import { PrerequisiteError, runCommand } from "../runner/prerequisites";
+import type { TestServer } from "../testing/startTestServer";
 import { formatFailure, formatSummary } from "./report";
 import { JOBS_PER_SHIFT, runSimulation, type SimulationOptions } from "./runSimulation";
 
@@ -43,9 +44,17 @@ function parseOptions(): SimulationOptions {
 runCommand(async () => {
   const options = parseOptions();
   console.error(`Simulating with seed ${options.seed}`);
+  const servers: TestServer[] = [];
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, async () => {
+      await Promise.allSettled(servers.map((server) => server.stopServer()));
+      process.exit(1);
+    });
+  }
   let printedFailureCount = 0;
   const result = await runSimulation({
     ...options,
+    onServerStart: (server) => servers.push(server),
     onShiftEnd({ seed, jobs, failures }) {
       for (const failure of failures.slice(printedFailureCount))
         console.log(formatFailure(seed, failure));
