@@ -94,8 +94,3 @@ def get_road_data() -> RoadData:
     if road_data is None:
         raise RoutingUnavailableError
     return road_data
-
-
-def get_road_data_bounds() -> BoundingBox:
-    """Return the bounding box of the imported streets."""
-    return get_road_data().bounds

@@ -14,7 +14,6 @@ from routing.road_data import (
     DrivingSide,
     find_road_data,
     get_road_data,
-    get_road_data_bounds,
 )
 from routing.routes import compute_route
 from routing.tests.town import create_point, create_street, generate_town, write_extract
@@ -62,7 +61,7 @@ def test_the_command_stores_the_driving_side(road_directory, tmp_path):
 
 
 def test_bounds_enclose_the_streets(town_roads):
-    assert get_road_data_bounds() == pytest.approx((-77.053, 38.882, -77.007, 38.918), abs=0.001)
+    assert get_road_data().bounds == pytest.approx((-77.053, 38.882, -77.007, 38.918), abs=0.001)
 
 
 def test_the_town_is_generated_with_the_checksum_in_the_metadata(town_roads, tmp_path):
