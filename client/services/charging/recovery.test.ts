@@ -92,6 +92,19 @@ describe("a lost Start response", () => {
   });
 });
 
+test("a lost status event does not keep Start blocked", async () => {
+  app.unit.setFault("overheated");
+  await app.clock.advanceTime(15_000);
+  bluetooth.isDroppingNotifications = true;
+  app.unit.setFault(null);
+  bluetooth.isDroppingNotifications = false;
+
+  await app.clock.advanceTime(10_000);
+  await app.services.charging.startCharge();
+
+  expect(app.unit.getStatus().isCharging).toBe(true);
+});
+
 describe("a restart", () => {
   beforeEach(async () => {
     await app.startCharge();

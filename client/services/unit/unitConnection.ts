@@ -1,7 +1,7 @@
 import type { BleTransport } from "@/device/bluetooth";
 import { logFailure } from "@/lib/background";
 import type { Scheduler } from "@/lib/scheduler";
-import type { UnitEvent, UnitInfo } from "@/unit/messages";
+import type { UnitEvent, UnitInfo, UnitStatus } from "@/unit/messages";
 import { readUnitInfo, UnitClient } from "@/unit/UnitClient";
 
 export const CONNECT_TIMEOUT_MS = 8_000;
@@ -11,6 +11,7 @@ const INFO_TIMEOUT_MS = 40_000;
 export interface UnitConnection {
   client: UnitClient;
   info: UnitInfo;
+  readStatus(): Promise<UnitStatus>;
   /** Never rejects. */
   close(): Promise<void>;
 }
@@ -63,7 +64,7 @@ export async function openUnitConnection(
   try {
     const info = await readUnitInfo(connection);
     if (client.isClosed) throw new Error(`Device ${deviceId} disconnected while its info was read`);
-    return { client, info, close };
+    return { client, info, readStatus: async () => (await readUnitInfo(connection)).status, close };
   } catch (error) {
     await close();
     throw error;

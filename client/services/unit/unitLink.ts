@@ -1,5 +1,5 @@
 import type { Device } from "@/device";
-import { logFailure } from "@/lib/background";
+import { logFailure, runInBackground } from "@/lib/background";
 import { Emitter } from "@/lib/emitter";
 import type { Deadlines } from "@/services/deadlines";
 import type { UnitStore } from "@/stores/unitStore";
@@ -10,6 +10,8 @@ import { openUnitConnection, type UnitConnection } from "./unitConnection";
 import type { UnitLocator } from "./unitLocator";
 
 const RETRY_KEY = "unit.retry";
+const STATUS_POLL_KEY = "unit.statusPoll";
+const STATUS_POLL_INTERVAL_MS = 10_000;
 const STATE_TIMEOUT_KEY = "unit.bluetoothState";
 const STATE_TIMEOUT_MS = 5_000;
 /** The least time from the start of one attempt to the start of the next. */
@@ -121,8 +123,22 @@ export class UnitLink {
     this.connection = connection;
     this.failureCount = 0;
     locator.savePairing({ unitId, deviceId });
+    this.scheduleStatusPoll(connection);
     this.publishStatus(connection.info.status);
     store.setState({ linkState: "connected" });
+  }
+
+  /** The unit sends each status change once. A lost one would block Start until the next change. */
+  private scheduleStatusPoll(connection: UnitConnection): void {
+    this.dependencies.deadlines.setDelay(STATUS_POLL_KEY, STATUS_POLL_INTERVAL_MS, () =>
+      runInBackground("Reading the unit's status", this.pollStatus(connection)),
+    );
+  }
+
+  private async pollStatus(connection: UnitConnection): Promise<void> {
+    this.scheduleStatusPoll(connection);
+    const status = await connection.readStatus();
+    if (this.connection === connection) this.publishStatus(status);
   }
 
   private scheduleRetry(attemptDurationMs: number): void {
@@ -163,6 +179,7 @@ export class UnitLink {
     this.connection = null;
     void connection?.close();
     this.dependencies.deadlines.clearDeadline(RETRY_KEY);
+    this.dependencies.deadlines.clearDeadline(STATUS_POLL_KEY);
     this.dependencies.store.setState({
       linkState: "disconnected",
       isCableConnected: false,
