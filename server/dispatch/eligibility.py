@@ -16,12 +16,13 @@ from dispatch.models import Offer, OfferResponse
 from fleet.models import Driver, DriverStatus, Zone
 from fleet.zones import contains_points
 from jobs.models import Job
-from jobs.statuses import ACTIVE_STATUSES, FOLLOW_UP_CANCEL_REASONS
+from jobs.statuses import ACTIVE_STATUSES, FOLLOW_UP_CANCEL_REASONS, CancelReason
 
 # The fleet_driver trigger in migration 0002 has the same interval.
 MAX_LOCATION_AGE = timedelta(seconds=120)
 EXPIRY_COOLDOWN = timedelta(seconds=60)
 DECLINE_COOLDOWN = timedelta(minutes=5)
+REDISPATCH_COOLDOWN = timedelta(minutes=5)
 
 
 class AvailableDriver(NamedTuple):
@@ -71,17 +72,20 @@ def find_excluded_drivers(jobs: Sequence[Job], now: datetime) -> dict[UUID, set[
         excluded_driver_ids[job_id].add(driver_id)
 
     root_job_ids = {job.root_job_id for job in jobs if job.root_job_id is not None}
-    previous_driver_ids = _find_previous_drivers(root_job_ids) if root_job_ids else {}
+    previous_driver_ids = _find_previous_drivers(root_job_ids, now) if root_job_ids else {}
     for job in jobs:
         if job.root_job_id is not None:
             excluded_driver_ids[job.id] |= previous_driver_ids[job.root_job_id]
     return excluded_driver_ids
 
 
-def _find_previous_drivers(root_job_ids: set[UUID]) -> defaultdict[UUID, set[UUID]]:
+def _find_previous_drivers(root_job_ids: set[UUID], now: datetime) -> defaultdict[UUID, set[UUID]]:
     previous_jobs = Job.objects.filter(
         Q(id__in=root_job_ids) | Q(root_job_id__in=root_job_ids),
-        cancel_reason__in=FOLLOW_UP_CANCEL_REASONS,
+        Q(cancel_reason__in=FOLLOW_UP_CANCEL_REASONS)
+        | Q(
+            cancel_reason=CancelReason.DISPATCHER_CANCELLED, ended_at__gt=now - REDISPATCH_COOLDOWN
+        ),
         driver__isnull=False,
     )
     driver_ids: defaultdict[UUID, set[UUID]] = defaultdict(set)

@@ -3,11 +3,13 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from accounts.tests.factories import UserFactory
 from dispatch.passes import run_dispatch_pass
 from dispatch.services import accept_offer
 from dispatch.tests.factories import OfferFactory
 from dispatch.tests.helpers import create_driver_at, get_offered_drivers
 from fleet.tests.factories import DriverFactory, ZoneFactory, create_square_polygon
+from jobs.dispatcher_actions import redispatch_job
 from jobs.models import ACTIVE_STATUSES, FINAL_STATUSES, CancelReason, Job, JobStatus
 from jobs.services import cancel_job
 from jobs.tests.factories import JobFactory
@@ -99,3 +101,15 @@ def test_follow_up_jobs_go_to_drivers_who_have_not_given_the_request_up():
     run_dispatch_pass()
 
     assert get_offered_drivers(Job.objects.get(status=JobStatus.OFFERED)) == {drivers[2]}
+
+
+def test_redispatched_job_skips_its_previous_driver_for_five_minutes(driver, advance_time):
+    follow_up_job = redispatch_job(JobFactory(driver=driver).id, actor=UserFactory())
+
+    advance_time(299)
+    run_dispatch_pass()
+    assert get_offered_drivers(follow_up_job) == set()
+
+    advance_time(1)
+    run_dispatch_pass()
+    assert get_offered_drivers(follow_up_job) == {driver}
