@@ -20,7 +20,8 @@ def estimate_job_energy(job: Job) -> EnergyEstimate:
         estimates.append(EnergyEstimate(job.target_kwh, is_approximate=False))
     if job.target_soc is not None:
         capacity_kwh = job.vehicle_capacity_kwh or DEFAULT_VEHICLE_CAPACITY_KWH
-        start_soc = DEFAULT_VEHICLE_SOC if job.vehicle_soc is None else job.vehicle_soc
+        assumed_soc = DEFAULT_VEHICLE_SOC if job.target_soc > DEFAULT_VEHICLE_SOC else 0
+        start_soc = assumed_soc if job.vehicle_soc is None else job.vehicle_soc
         kwh = capacity_kwh * max(job.target_soc - start_soc, 0) / 100
         estimates.append(EnergyEstimate(kwh, is_approximate=True))
     return min(estimates)

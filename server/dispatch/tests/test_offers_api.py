@@ -76,6 +76,12 @@ def test_payout_estimate_of_an_80_percent_target(
     assert (body["estimatedKwh"], body["estimatedPayout"], body["isPayoutApproximate"]) == expected
 
 
+def test_payout_estimate_of_a_20_percent_target_assumes_an_empty_battery(driver, driver_client):
+    OfferFactory(driver=driver, job__target_soc=20, job__target_kwh=None)
+
+    assert driver_client.get("/offers/live").json()["offer"]["estimatedPayout"] == "5.40"
+
+
 def test_payout_estimate_is_limited_to_the_deliverable_energy(driver, driver_client):
     OfferFactory(driver=driver, deliverable_kwh=Decimal(12))
 
