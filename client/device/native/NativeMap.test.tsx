@@ -48,7 +48,16 @@ function createMap(props, theme = darkTheme) {
 
 function renderReadyMap(props) {
   render(createMap(props));
+  fireEvent(screen.getByTestId("map"), "layout", {
+    nativeEvent: { layout: { width: 750, height: 1334 } },
+  });
   fireEvent(screen.getByTestId("map"), "mapReady");
+}
+
+function moveTouch(distance) {
+  const map = screen.getByTestId("map");
+  fireEvent(map, "touchStart", { nativeEvent: { pageX: 100, pageY: 300 } });
+  fireEvent(map, "touchMove", { nativeEvent: { pageX: 100 + distance, pageY: 300 } });
 }
 
 beforeEach(() => mockAnimateCamera.mockClear());
@@ -88,9 +97,18 @@ test("reports a moving touch as a gesture", () => {
   const onGesture = jest.fn();
   renderReadyMap({ onGesture });
 
-  fireEvent(screen.getByTestId("map"), "touchMove");
+  moveTouch(30);
 
   expect(onGesture).toHaveBeenCalled();
+});
+
+test("does not report the jitter of a tap as a gesture", () => {
+  const onGesture = jest.fn();
+  renderReadyMap({ onGesture });
+
+  moveTouch(2);
+
+  expect(onGesture).not.toHaveBeenCalled();
 });
 
 test("without onGesture the map neither scrolls nor zooms", () => {

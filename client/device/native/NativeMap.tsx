@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-native";
 import MapView, {
   type Camera as NativeCamera,
   type LatLng,
@@ -28,6 +28,8 @@ import { getZoomScale, unprojectPoint } from "@/lib/map/projection";
 const APPLE_FIELD_OF_VIEW_DEGREES = 30;
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const DASH_PATTERN = [8, 12];
+/** Screen points. Android reports every jitter of a tap as a move. */
+const TOUCH_SLOP = 8;
 
 function convertToLatLng({ lat, lng }: Coordinate): LatLng {
   return { latitude: lat, longitude: lng };
@@ -119,6 +121,15 @@ function ThemedMap(props: MapViewProps): ReactElement {
   const [mapBearing, setMapBearing] = useState(bearing);
   if (cameraMode !== "free" && mapBearing !== bearing) setMapBearing(bearing);
 
+  const touchOrigin = useRef({ pageX: 0, pageY: 0 });
+  const handleTouchStart = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
+    touchOrigin.current = { pageX, pageY };
+  };
+  const handleTouchMove = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
+    const origin = touchOrigin.current;
+    if (Math.hypot(pageX - origin.pageX, pageY - origin.pageY) > TOUCH_SLOP) onGesture?.();
+  };
+
   const anchor = getAnchor(viewport);
   const isInteractive = onGesture !== undefined;
   return (
@@ -129,7 +140,8 @@ function ThemedMap(props: MapViewProps): ReactElement {
       aria-label="Map of the way to the car"
       style={StyleSheet.absoluteFill}
       onLayout={handleLayout}
-      onTouchMove={onGesture}
+      onTouchStart={handleTouchStart}
+      onTouchMove={handleTouchMove}
     >
       <MapView
         ref={mapRef}
