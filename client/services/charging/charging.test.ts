@@ -96,6 +96,16 @@ describe("end", () => {
     });
   });
 
+  test("the session reaches its target and the server in the background with timers paused", async () => {
+    const { id } = await app.startCharge({ targetKwh: "0.500" });
+    app.device.system.setForeground(false);
+    app.clock.pauseTimers();
+
+    await app.clock.advanceTime(60_000);
+
+    expect(app.server.getJob(id)).toMatchObject({ status: "charged", energyKwh: "0.500" });
+  });
+
   test("sentinel value: a vehicle SoC of 65535 is unknown and does not reach an 80% target", async () => {
     app.unit.plugCable({ isSocReported: false });
     await app.startCharge({ targetKwh: null, targetSoc: 80 });
