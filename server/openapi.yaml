@@ -296,6 +296,47 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /driver/unit/records:
+    get:
+      operationId: listUnitJobs
+      description: List the finished jobs, of any driver, whose meter record the paired
+        unit may hold.
+      tags:
+      - driver
+      security:
+      - driverAccessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitJobs'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: uploadUnitRecord
+      description: Store the paired unit's signed meter record of a finished job,
+        and pay its driver.
+      tags:
+      - driver
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnitRecord'
+        required: true
+      security:
+      - driverAccessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -1957,6 +1998,16 @@ components:
       - capacityKwh
       - id
       - lastSoc
+    UnitJobs:
+      type: object
+      properties:
+        jobIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - jobIds
     UnitPairing:
       type: object
       properties:
@@ -1966,6 +2017,65 @@ components:
           maxLength: 64
       required:
       - unitId
+    UnitRecord:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        ageMs:
+          type: integer
+          maximum: 31536000000
+          minimum: 0
+          format: int64
+          description: Time since the start of the session.
+        elapsedMs:
+          type: integer
+          maximum: 31536000000
+          minimum: 0
+          format: int64
+          description: The duration of the session.
+        meterStartWh:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        meterStopWh:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        startSoc:
+          type:
+          - integer
+          - 'null'
+          description: A value outside 0 to 100 means unknown.
+        endSoc:
+          type:
+          - integer
+          - 'null'
+          description: A value outside 0 to 100 means unknown.
+        peakKw:
+          type: string
+          format: decimal
+        endReason:
+          $ref: '#/components/schemas/EndReason'
+        meterSignature:
+          type: string
+          maxLength: 256
+      required:
+      - ageMs
+      - elapsedMs
+      - endReason
+      - jobId
+      - meterSignature
+      - meterStartWh
+      - meterStopWh
+      - peakKw
+      - sessionId
     Zone:
       type: object
       properties:

@@ -21,6 +21,8 @@ import type {
   SessionStart,
   StatusChange,
   TelemetryUpload,
+  UnitJobs,
+  UnitRecord,
 } from "./types";
 import {
   acceptedOfferSchema,
@@ -130,6 +132,14 @@ export class DriverApi {
 
   async endSession(sessionId: string, end: SessionEnd): Promise<Job> {
     return parseResponse(jobSchema, await this.http.post(`/sessions/${sessionId}/end`, end));
+  }
+
+  async listUnitJobIds(): Promise<string[]> {
+    return (await this.http.get<UnitJobs>("/driver/unit/records")).data.jobIds;
+  }
+
+  async uploadUnitRecord(record: UnitRecord): Promise<void> {
+    await this.http.post("/driver/unit/records", record);
   }
 
   async getJob(jobId: string): Promise<JobDetail> {

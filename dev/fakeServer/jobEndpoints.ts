@@ -1,8 +1,8 @@
-import type { ChargeSession, JobStatus } from "@/api/types";
+import type { Job, JobStatus, SessionEnd, SessionStart } from "@/api/types";
 import { calculateEarnings, convertWhToKwh } from "@/lib/earnings";
 import { isFinalStatus } from "@/lib/jobStatus";
 
-import type { JobRow } from "./FakeStore";
+import type { FakeStore, JobRow } from "./FakeStore";
 import { defineEndpoint, type Endpoint, type FakeRequest, HttpError } from "./http";
 
 const UNIT_CAPACITY_WH = 100_000;
@@ -19,11 +19,71 @@ function getOwnJobRow({ store, getDriver }: FakeRequest, jobId: string): JobRow 
   return store.getJobRow(jobId, getDriver({ allowSuspended: true }));
 }
 
-function getOwnSession(request: FakeRequest): { row: JobRow; session: ChargeSession } {
-  const row = getOwnJobRow(request, request.store.jobIdsBySessionId.get(request.id) ?? "");
-  if (!row.job.session)
-    throw new HttpError(404, "not_found", `Session ${request.id} does not exist.`);
-  return { row, session: row.job.session };
+function getSessionJobRow(request: FakeRequest): JobRow {
+  return getOwnJobRow(request, request.store.jobIdsBySessionId.get(request.id) ?? "");
+}
+
+function startSession(store: FakeStore, row: JobRow, start: SessionStart): Job {
+  const { id, jobId, unitId, startedAt, ageMs, meterStartWh, startSoc = null } = start;
+  const { job } = row;
+  if (job.session?.id === id) return job;
+  if (job.session)
+    throw new HttpError(
+      409,
+      "session_exists",
+      `Job ${jobId} already has session ${job.session.id}.`,
+    );
+  store.jobIdsBySessionId.set(id, jobId);
+  job.session = {
+    id,
+    unitId,
+    startedAt,
+    meterStartWh,
+    startSoc,
+    endedAt: null,
+    meterStopWh: null,
+    endSoc: null,
+    energyKwh: "0.000",
+    peakKw: "0.000",
+    endReason: null,
+    isSigned: false,
+  };
+  if (isFinalStatus(job.status)) job.isFlagged = true;
+  else store.moveJob(row, "charging", { at: startedAt, ageMs });
+  return job;
+}
+
+/** Any signature counts as valid: only the real server verifies it. */
+function endSession(store: FakeStore, row: JobRow, end: SessionEnd): Job {
+  const { endedAt, ageMs, endReason, meterStopWh, peakKw, endSoc = null, meterSignature } = end;
+  const { job } = row;
+  const { session } = job;
+  if (!session) throw new HttpError(404, "not_found", `Job ${job.id} has no session.`);
+  const isSigned = Boolean(meterSignature);
+  if (session.endedAt !== null && (session.isSigned || !isSigned)) {
+    job.isFlagged ||= meterStopWh !== session.meterStopWh;
+    return job;
+  }
+  const energyWh = meterStopWh - session.meterStartWh;
+  const isPlausible = energyWh >= 0 && energyWh <= UNIT_CAPACITY_WH;
+  job.energyKwh = isPlausible ? convertWhToKwh(energyWh) : (row.telemetry.at(-1)?.kwh ?? "0.000");
+  job.earnings = calculateEarnings(job.energyKwh, job.ratePerKwh);
+  job.isFlagged = !isPlausible || !isSigned || job.status === "cancelled";
+  job.session = {
+    ...session,
+    endedAt,
+    endReason,
+    meterStopWh,
+    peakKw,
+    endSoc,
+    isSigned,
+    energyKwh: job.energyKwh,
+  };
+  if (job.status === "charging") {
+    const hasFailed = endReason === "fault" || endReason === "link_lost";
+    store.moveJob(row, hasFailed ? "failed" : "charged", { at: endedAt, ageMs });
+  }
+  return job;
 }
 
 export const jobEndpoints: Endpoint[] = [
@@ -66,81 +126,37 @@ export const jobEndpoints: Endpoint[] = [
     return row.job;
   }),
 
-  defineEndpoint("post", "/sessions", (request) => {
-    const { id, jobId, unitId, startedAt, ageMs, meterStartWh, startSoc = null } = request.body;
-    const row = getOwnJobRow(request, jobId);
-    const { job } = row;
-    if (job.session?.id === id) return job;
-    if (job.session)
-      throw new HttpError(
-        409,
-        "session_exists",
-        `Job ${jobId} already has session ${job.session.id}.`,
-      );
-    request.store.jobIdsBySessionId.set(id, jobId);
-    job.session = {
-      id,
-      unitId,
-      startedAt,
-      meterStartWh,
-      startSoc,
-      endedAt: null,
-      meterStopWh: null,
-      endSoc: null,
-      energyKwh: "0.000",
-      peakKw: "0.000",
-      endReason: null,
-      isSigned: false,
-    };
-    if (isFinalStatus(job.status)) job.isFlagged = true;
-    else request.store.moveJob(row, "charging", { at: startedAt, ageMs });
-    return job;
-  }),
+  defineEndpoint("post", "/sessions", (request) =>
+    startSession(request.store, getOwnJobRow(request, request.body.jobId), request.body),
+  ),
 
   defineEndpoint("post", "/sessions/{id}/telemetry", (request) => {
-    const { telemetry } = getOwnSession(request).row;
+    const { telemetry } = getSessionJobRow(request);
     for (const summary of request.body.summaries) {
       if (!telemetry.some(({ t }) => t === summary.t)) telemetry.push({ soc: null, ...summary });
     }
   }),
 
-  // Any signature counts as valid: only the real server verifies it.
-  defineEndpoint("post", "/sessions/{id}/end", (request) => {
-    const {
-      endedAt,
-      ageMs,
-      endReason,
-      meterStopWh,
-      peakKw,
-      endSoc = null,
-      meterSignature,
-    } = request.body;
-    const { row, session } = getOwnSession(request);
-    const { job } = row;
-    const isSigned = Boolean(meterSignature);
-    if (session.endedAt !== null && (session.isSigned || !isSigned)) {
-      job.isFlagged ||= meterStopWh !== session.meterStopWh;
-      return job;
-    }
-    const energyWh = meterStopWh - session.meterStartWh;
-    const isPlausible = energyWh >= 0 && energyWh <= UNIT_CAPACITY_WH;
-    job.energyKwh = isPlausible ? convertWhToKwh(energyWh) : (row.telemetry.at(-1)?.kwh ?? "0.000");
-    job.earnings = calculateEarnings(job.energyKwh, job.ratePerKwh);
-    job.isFlagged = !isPlausible || !isSigned || job.status === "cancelled";
-    job.session = {
-      ...session,
-      endedAt,
-      endReason,
-      meterStopWh,
-      peakKw,
-      endSoc,
-      isSigned,
-      energyKwh: job.energyKwh,
-    };
-    if (job.status === "charging") {
-      const hasFailed = endReason === "fault" || endReason === "link_lost";
-      request.store.moveJob(row, hasFailed ? "failed" : "charged", { at: endedAt, ageMs });
-    }
-    return job;
+  defineEndpoint("post", "/sessions/{id}/end", (request) =>
+    endSession(request.store, getSessionJobRow(request), request.body),
+  ),
+
+  defineEndpoint("get", "/driver/unit/records", ({ store, getDriver }) => {
+    const { unit } = getDriver();
+    const jobIds = [...store.jobs.values()]
+      .filter(({ job }) => unit && job.session?.unitId === unit.id && isFinalStatus(job.status))
+      .map(({ job }) => job.id);
+    return { jobIds };
+  }),
+
+  defineEndpoint("post", "/driver/unit/records", ({ store, getDriver, body }) => {
+    const { unit } = getDriver();
+    if (!unit) throw new HttpError(404, "not_found", "No unit is paired.");
+    const row = store.getJobRow(body.jobId);
+    const startTime = store.clock.getTime() - body.ageMs;
+    const startedAt = new Date(startTime).toISOString();
+    const endedAt = new Date(startTime + body.elapsedMs).toISOString();
+    startSession(store, row, { ...body, id: body.sessionId, unitId: unit.id, startedAt });
+    endSession(store, row, { ...body, endedAt });
   }),
 ];

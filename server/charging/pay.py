@@ -5,7 +5,7 @@ from typing import cast
 
 from accounts.models import User
 from charging.earnings import calculate_earnings, calculate_energy_kwh
-from charging.models import ChargeSession
+from charging.models import FAILURE_END_REASONS, ChargeSession
 from jobs.audit import record_audit_entry
 from jobs.models import AuditAction, Job
 
@@ -19,12 +19,17 @@ def get_metered_energy_kwh(session: ChargeSession) -> Decimal | None:
 
 
 def get_session_energy_kwh(session: ChargeSession) -> Decimal:
-    """Return the metered energy, else the last plausible telemetry value, else zero."""
+    """Return the metered energy, else the last plausible telemetry value, else zero.
+
+    An unsigned end of a failed charge is only one phone's last reading, so telemetry can exceed it.
+    """
     metered_energy_kwh = get_metered_energy_kwh(session)
-    if metered_energy_kwh is not None:
+    is_estimate = not session.is_signed and session.end_reason in FAILURE_END_REASONS
+    if metered_energy_kwh is not None and not is_estimate:
         return metered_energy_kwh
     summary = session.telemetry.filter(kwh__range=(0, session.unit.capacity_kwh)).last()
-    return summary.kwh if summary else Decimal("0.000")
+    telemetry_kwh = summary.kwh if summary else Decimal("0.000")
+    return max(telemetry_kwh, metered_energy_kwh or telemetry_kwh)
 
 
 def is_job_corrected(job: Job) -> bool:

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from charging.models import EndReason
 from common.fields import InstantField
 from common.serializers import CamelCaseSerializer
-from jobs.fields import AgeField
+from jobs.fields import MAX_AGE_MS, AgeField
 
 MAX_METER_WH = 2**53 - 1
 MAX_MEASUREMENT = Decimal(999_999_999)
@@ -67,6 +67,28 @@ class SessionEndSerializer(CamelCaseSerializer):
     meter_signature = serializers.CharField(
         max_length=256, required=False, allow_null=True, allow_blank=True
     )
+
+
+class UnitJobsSerializer(CamelCaseSerializer):
+    job_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+class UnitRecordSerializer(CamelCaseSerializer):
+    job_id = serializers.UUIDField()
+    session_id = serializers.UUIDField()
+    age_ms = serializers.IntegerField(
+        min_value=0, max_value=MAX_AGE_MS, help_text="Time since the start of the session."
+    )
+    elapsed_ms = serializers.IntegerField(
+        min_value=0, max_value=MAX_AGE_MS, help_text="The duration of the session."
+    )
+    meter_start_wh = serializers.IntegerField(min_value=0, max_value=MAX_METER_WH)
+    meter_stop_wh = serializers.IntegerField(min_value=0, max_value=MAX_METER_WH)
+    start_soc = ReportedSocField()
+    end_soc = ReportedSocField()
+    peak_kw = MeasurementField()
+    end_reason = serializers.ChoiceField(EndReason.choices)
+    meter_signature = serializers.CharField(max_length=256)
 
 
 class ChargeSessionSerializer(CamelCaseSerializer):

@@ -1,11 +1,12 @@
 """Session ends: which meter record is in effect, and what it means for the job."""
 
 import uuid
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.db import transaction
+from django.utils import timezone
 
 from charging import flags
 from charging.meter_signatures import verify_meter_signature
@@ -44,6 +45,7 @@ def end_session(driver: Driver, session_id: uuid.UUID, end: SessionEnd) -> Job:
     is kept without effect, and flags the job if it contradicts the record in effect.
     """
     session = lock_session(driver, session_id)
+    end = _limit_age(session, end)
     signature = end.meter_signature or ""
     is_signed = verify_meter_signature(session, end.meter_stop_wh, end.end_reason, signature)
     _, is_new_record = session.meter_records.get_or_create(
@@ -66,9 +68,18 @@ def end_session(driver: Driver, session_id: uuid.UUID, end: SessionEnd) -> Job:
     return job
 
 
+def _limit_age(session: ChargeSession, end: SessionEnd) -> SessionEnd:
+    """Cap `age_ms`, which is too large if the phone's clock jumped ahead during the charge."""
+    ended_at = end.ended_at + session.clock_offset
+    if end.age_ms is None or ended_at < session.started_at:
+        return end
+    max_age_ms = max(0, (timezone.now() - ended_at) // timedelta(milliseconds=1))
+    return replace(end, age_ms=min(end.age_ms, max_age_ms))
+
+
 def _is_conflicting(session: ChargeSession, end: SessionEnd, *, is_signed: bool) -> bool:
-    if session.is_signed and not is_signed and end.end_reason == EndReason.LINK_LOST:
-        # The phone's last reading before a link loss is a lower bound of the unit's reading.
+    if session.is_signed and not is_signed and end.end_reason in FAILURE_END_REASONS:
+        # The phone's last reading is a lower bound of the unit's stop reading.
         return end.meter_stop_wh > (session.meter_stop_wh or 0)
     return end.meter_stop_wh != session.meter_stop_wh
 

@@ -8,11 +8,14 @@ from charging.serializers import (
     SessionEndSerializer,
     SessionStartSerializer,
     TelemetryUploadSerializer,
+    UnitJobsSerializer,
+    UnitRecordSerializer,
 )
 from charging.session_ends import SessionEnd, end_session
 from charging.sessions import SessionStart, TelemetryReport, start_session, store_telemetry
+from charging.unit_records import UnitRecord, list_unit_job_ids, store_unit_record
 from common.serializers import validate_input
-from fleet.api import DriverUploadView
+from fleet.api import DriverUploadView, DriverView
 from jobs.serializers import JobSerializer
 
 
@@ -43,3 +46,20 @@ class SessionEndView(DriverUploadView):
         """Store the meter record, calculate the pay and move the job to `charged` or `failed`."""
         end = SessionEnd(**validate_input(SessionEndSerializer, request.data))
         return Response(JobSerializer(end_session(self.driver, id, end)).data)
+
+
+class UnitRecordsView(DriverView):
+    @extend_schema(operation_id="listUnitJobs", responses=UnitJobsSerializer)
+    def get(self, request: Request) -> Response:
+        """List the finished jobs, of any driver, whose meter record the paired unit may hold."""
+        job_ids = list_unit_job_ids(self.driver.unit_id)
+        return Response(UnitJobsSerializer({"job_ids": job_ids}).data)
+
+    @extend_schema(
+        operation_id="uploadUnitRecord", request=UnitRecordSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        """Store the paired unit's signed meter record of a finished job, and pay its driver."""
+        record = UnitRecord(**validate_input(UnitRecordSerializer, request.data))
+        store_unit_record(self.driver.unit_id, record)
+        return Response(status=204)

@@ -40,12 +40,14 @@ def create_calls(api_key):
     """Create records of each kind, and return a call on them by operation id."""
     job = JobFactory(status="on_site")
     JobFactory(driver=job.driver, status="completed", energy_kwh=10)
+    cancelled_job = JobFactory(driver=job.driver, status="cancelled")
     return (
         _create_account_calls(job.driver.user)
         | _create_driver_calls(job.driver)
         | _create_request_calls(OfferFactory(job=JobFactory(status="offered", api_key=api_key)))
         | _create_job_calls(job)
         | _create_session_calls(ChargeSessionFactory(job=JobFactory(status="charging")))
+        | _create_unit_record_calls(ChargeSessionFactory.build(job=cancelled_job))
     )
 
 
@@ -120,3 +122,15 @@ def _create_session_calls(session):
         "uploadTelemetry": Call(session.job.driver, session.id, {"summaries": [summary]}),
         "endSession": Call(session.job.driver, session.id, create_end_body(session, 1000, ageMs=0)),
     }
+
+
+def _create_unit_record_calls(session):
+    record = create_end_body(session, 1000, ageMs=0) | {
+        "jobId": session.job_id,
+        "sessionId": session.id,
+        "elapsedMs": 0,
+        "meterStartWh": session.meter_start_wh,
+        "startSoc": 20,
+    }
+    del record["endedAt"]
+    return {"uploadUnitRecord": Call(session.job.driver, data=record)}

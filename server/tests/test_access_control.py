@@ -12,8 +12,8 @@ from tests.openapi import SchemaValidatingClient
 PUBLIC = {"signIn", "refreshTokens", "signOut", "requestPasswordReset", "getHealth"}
 CUSTOMER = {"createCustomerRequest", "getCustomerRequest", "cancelCustomerRequest"}
 UPLOADS = {"getJob", "changeJobStatus", "startSession", "uploadTelemetry", "endSession"}
-BY_RECORD_ID = UPLOADS | {"acceptOffer", "declineOffer"}
-OWN_READS = {"getDriver", "getLiveOffer", "getActiveJob", "listJobs", "getMetrics"}
+BY_RECORD_ID = UPLOADS | {"acceptOffer", "declineOffer", "uploadUnitRecord"}
+OWN_READS = {"getDriver", "getLiveOffer", "getActiveJob", "listJobs", "getMetrics", "listUnitJobs"}
 OWN_WRITES = {"pairUnit", "unpairUnit", "setShift", "reportLocation", "setPushToken"}
 ROAD_READS = {"getRoute", "getMapFeatures"}
 DRIVER = BY_RECORD_ID | OWN_READS | OWN_WRITES | ROAD_READS

@@ -8,6 +8,7 @@ import type { UnitClient } from "@/unit/UnitClient";
 import { ChargeLedger, hasEnded, type LedgerEntry } from "./chargeLedger";
 import type { ChargingDependencies } from "./dependencies";
 import { ReconnectWindow } from "./reconnectWindow";
+import { RecordCollector } from "./recordCollector";
 import { adoptJobSession, adoptUnitSession } from "./sessionAdoption";
 import { SessionRecorder } from "./sessionRecorder";
 import { getStartBlocker } from "./startBlocker";
@@ -21,6 +22,7 @@ export class ChargeSupervisor {
   readonly ledger: ChargeLedger;
 
   private readonly queue = new SerialQueue();
+  private readonly collector: RecordCollector;
   private readonly recorder: SessionRecorder;
   private readonly reconnectWindow: ReconnectWindow;
   private isStopped = false;
@@ -30,6 +32,7 @@ export class ChargeSupervisor {
     driverId: string,
   ) {
     this.ledger = new ChargeLedger(dependencies.persistence, driverId);
+    this.collector = new RecordCollector(dependencies, this.ledger);
     this.recorder = new SessionRecorder(dependencies, this.ledger, driverId);
     this.reconnectWindow = new ReconnectWindow(dependencies, this.ledger, (entry, deadline) => {
       void this.runOperation(() => this.expireEntry(entry, deadline));
@@ -65,6 +68,12 @@ export class ChargeSupervisor {
         await this.runWithClient(entry.unitId, (client) => this.reconcileEntry(entry, client));
       }
     });
+  }
+
+  handleConnection(): void {
+    void this.reconcileEntries();
+    void this.runOperation(() => this.removeEntriesOfOtherUnits());
+    void this.collector.collectRecords();
   }
 
   handleLinkLoss(): void {
@@ -170,6 +179,16 @@ export class ChargeSupervisor {
       );
     } else if (job) {
       await adoptJobSession(this.ledger, job);
+    }
+  }
+
+  /** The phone that is paired with such a unit collects its records. */
+  private async removeEntriesOfOtherUnits(): Promise<void> {
+    const { pairing } = this.dependencies.stores.unit.getState();
+    for (const entry of this.ledger.entries) {
+      const isClosed = hasEnded(entry) || entry.stage === "unconfirmed";
+      if (isClosed && pairing && entry.unitId !== pairing.unitId)
+        await this.ledger.removeEntry(entry);
     }
   }
 

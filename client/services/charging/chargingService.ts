@@ -37,9 +37,7 @@ export class ChargingService {
         stores.unit,
         (state) => state.linkState === "connected",
         (isConnected) =>
-          isConnected
-            ? void this.supervisor?.reconcileEntries()
-            : this.supervisor?.handleLinkLoss(),
+          isConnected ? this.supervisor?.handleConnection() : this.supervisor?.handleLinkLoss(),
       ),
       // The server issues a fresh unit token with the active job.
       watchStore(

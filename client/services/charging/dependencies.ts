@@ -1,3 +1,4 @@
+import type { DriverApi } from "@/api/driverApi";
 import type { Device } from "@/device";
 import type { Deadlines } from "@/services/deadlines";
 import type { JobReconciler } from "@/services/jobs/jobReconciler";
@@ -8,6 +9,7 @@ import type { UnitService } from "@/services/unit/unitService";
 import type { Stores } from "@/stores";
 
 export interface ChargingDependencies {
+  api: Pick<DriverApi, "listUnitJobIds" | "uploadUnitRecord">;
   deadlines: Deadlines;
   device: Pick<Device, "clock" | "createUuid" | "feedback" | "notifier" | "system">;
   jobs: Pick<JobService, "recordSessionStart" | "recordTelemetry" | "recordSessionEnd">;

@@ -126,7 +126,8 @@ def test_duplicate_record_is_paid_once(driver_client, session):
 def test_conflicting_record_changes_no_earnings_and_flags_the_job(
     driver_client, session, overrides
 ):
-    post_end(driver_client, session, 18_370)
+    for _ in range(3):
+        post_end(driver_client, session, 18_370)
 
     response = post_end(driver_client, session, 19_000, **overrides)
 

@@ -71,6 +71,7 @@ def test_replay_with_another_reading_keeps_the_first_and_flags_the_job(driver_cl
 
 def test_replayed_conflict_does_not_undo_an_approval(driver_client, session):
     post_start(driver_client, session.job, id=session.id, meterStartWh=1)
+    post_end(driver_client, session, 7200)
     approve_job(session.job_id, actor=UserFactory(), reason="Checked")
 
     job = post_start(driver_client, session.job, id=session.id, meterStartWh=1).json()
@@ -152,3 +153,16 @@ def test_charge_across_the_end_of_daylight_saving_lasts_40_minutes(
 
     session = ChargeSession.objects.get()
     assert session.ended_at - session.started_at == timedelta(minutes=40)
+
+
+def test_clock_that_jumps_ahead_during_the_charge_does_not_change_its_duration(
+    driver_client, job, time_machine
+):
+    now = timezone.now().replace(microsecond=0)
+    time_machine.move_to(now, tick=False)
+    post_start(driver_client, job, startedAt=now - timedelta(minutes=40), ageMs=2_400_000)
+
+    post_end(driver_client, job.session, 18_370, "fault", endedAt=now, ageMs=7_200_000)
+
+    session = ChargeSession.objects.get()
+    assert (session.ended_at, session.job.ended_at) == (now, now)

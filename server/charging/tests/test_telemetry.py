@@ -99,3 +99,11 @@ def test_telemetry_that_returns_to_an_earlier_value_flags_the_job_again(driver_c
         post_telemetry(driver_client, session, kwh_values)
 
     assert get_pay(driver_client.get(f"/jobs/{session.job_id}")) == ("90.000", "40.50", True)
+
+
+def test_estimate_from_a_phone_without_samples_pays_the_last_telemetry(driver_client, session):
+    post_telemetry(driver_client, session, ["3.6", "7.2"])
+
+    response = post_end(driver_client, session, 0, "link_lost", meterSignature=None)
+
+    assert response.json()["earnings"] == "3.24"
