@@ -213,11 +213,12 @@ export class AuthService {
   }
 
   private async closeAccount(signOutReason: SignOutReason | null): Promise<void> {
-    const { outbox, persistence, queryClient, records, stores, tokens, transport } =
-      this.dependencies;
+    const { persistence, queryClient, records, stores, tokens, transport } = this.dependencies;
     const { driver } = stores.auth.getState();
     if (!driver) return;
-    await this.outboxOwners.updateOwner(driver, outbox.hasPendingEntries());
+    // A rejected write counts too, because it can leave the job active on the server.
+    const hasUnsentWrites = records.listRecords().some(({ entries }) => entries.length > 0);
+    await this.outboxOwners.updateOwner(driver, hasUnsentWrites);
     await this.driverDocument.removeValue();
     transport.abortRequests();
     const revocation = tokens.endSignIn();

@@ -91,6 +91,16 @@ describe("sign-out", () => {
     expect(app.server.getDriver("secondActive").unit.id).toBe(app.unit.unitId);
   });
 
+  test("with a rejected session end frees the unit", async () => {
+    app.faults.rejectRequests("POST /sessions/:id/end", 400, "invalid_request");
+    await app.recordCharge(18_370);
+    await app.completeJob();
+
+    await app.services.auth.signOut();
+
+    expect(app.server.getDriver()).toMatchObject({ onShift: false, unit: null });
+  });
+
   test("made online first sends a Complete that waits for its retry", async () => {
     const job = await app.recordCharge(18_370);
     const restore = app.faults.loseRequests("POST /jobs/:id/status");
