@@ -31,11 +31,13 @@ def preselect_drivers(
     is_allowed: BoolMatrix,
     has_enough_energy: BoolMatrix,
     count_per_job: int,
-) -> set[int]:
-    """Return the indexes of the drivers who are among the best `count_per_job` for any job."""
+) -> BoolMatrix:
+    """Return `is_allowed` narrowed to the best `count_per_job` drivers of each job."""
     costs = _calculate_costs(drive_seconds, is_allowed, has_enough_energy)
     best_indexes = np.argsort(costs, axis=1)[:, :count_per_job]
-    return set(best_indexes[np.take_along_axis(is_allowed, best_indexes, axis=1)].tolist())
+    is_best = np.zeros_like(is_allowed)
+    np.put_along_axis(is_best, best_indexes, True, axis=1)
+    return is_best & is_allowed
 
 
 def _select_served_jobs(is_allowed: BoolMatrix) -> NDArray[np.intp]:

@@ -20,8 +20,7 @@ from routing.travel_times import estimate_travel_seconds, get_travel_seconds
 logger = logging.getLogger(__name__)
 
 CANDIDATE_COUNT_PER_JOB = 5
-# The time of a road matrix grows with its origins plus destinations.
-MAX_ROUTED_LOCATION_COUNT = 30
+MAX_ROUTED_JOB_COUNT = 15
 
 
 class Assignment(NamedTuple):
@@ -55,25 +54,25 @@ def assign_drivers(
     if not pairs:
         return []
 
-    rows = [job_index for job_index, _ in pairs]
-    nearest_columns = preselect_drivers(
+    rows = [row for row, _ in pairs]
+    served_jobs = [jobs[row] for row in rows]
+    is_candidate = preselect_drivers(
         distances_m[rows], is_allowed[rows], has_energy[rows], CANDIDATE_COUNT_PER_JOB
     )
-    columns = sorted(nearest_columns | {driver_index for _, driver_index in pairs})
-    served_jobs = [jobs[row] for row in rows]
-    candidates = [drivers[column] for column in columns]
+    # With the pairs of the first match among the candidates, every served job stays served.
+    for served_row, (_, column) in enumerate(pairs):
+        is_candidate[served_row, column] = True
 
-    road_seconds = _get_road_seconds(served_jobs, candidates)
+    road_seconds = _get_road_seconds(served_jobs, drivers, is_candidate)
     if road_seconds is None:
         return [_create_assignment(jobs[row], drivers[column], np.nan) for row, column in pairs]
 
-    submatrix = np.ix_(rows, columns)
     # A pair without a route ranks behind every routed pair, in order of distance.
-    unrouted_costs = np.nanmax(road_seconds, initial=0) + 1 + distances_m[submatrix]
+    unrouted_costs = np.nanmax(road_seconds, initial=0) + 1 + distances_m[rows]
     costs = np.where(np.isnan(road_seconds), unrouted_costs, road_seconds)
     return [
-        _create_assignment(served_jobs[row], candidates[column], road_seconds[row, column])
-        for row, column in match_jobs(costs, is_allowed[submatrix], has_energy[submatrix])
+        _create_assignment(served_jobs[row], drivers[column], road_seconds[row, column])
+        for row, column in match_jobs(costs, is_candidate, has_energy[rows])
     ]
 
 
@@ -110,22 +109,29 @@ def _create_energy_matrix(jobs: Sequence[Job], drivers: Sequence[AvailableDriver
 
 
 def _get_road_seconds(
-    jobs: Sequence[Job], drivers: Sequence[AvailableDriver]
+    jobs: Sequence[Job], drivers: Sequence[AvailableDriver], is_candidate: BoolMatrix
 ) -> FloatMatrix | None:
-    """Return road times with NaN for a pair without a route, or None to use straight lines."""
-    if len(jobs) + len(drivers) > MAX_ROUTED_LOCATION_COUNT:
+    """Return the road time of each candidate that has a route and NaN for every other pair.
+
+    Return None to use straight lines. Each job is routed alone, because one matrix for all jobs
+    would also search from each job's candidates to the other jobs, across the whole zone.
+    """
+    if len(jobs) > MAX_ROUTED_JOB_COUNT:
         return None
+    road_seconds = np.full(is_candidate.shape, np.nan)
     try:
-        seconds_by_driver = get_travel_seconds(
-            [driver.location for driver in drivers], [job.location for job in jobs]
-        )
+        for row, job in enumerate(jobs):
+            columns = np.flatnonzero(is_candidate[row])
+            origins = [drivers[column].location for column in columns]
+            seconds = get_travel_seconds(origins, [job.location])
+            road_seconds[row, columns] = np.array(seconds, dtype=np.float64).ravel()
     except RoutingUnavailableError:
         logger.warning("Routing is unavailable; matching on straight-line distance.")
         return None
     except Exception:
         logger.exception("get_travel_seconds failed; matching on straight-line distance.")
         return None
-    return np.array(seconds_by_driver, dtype=np.float64).T
+    return road_seconds
 
 
 def _create_assignment(job: Job, driver: AvailableDriver, road_seconds: float) -> Assignment:

@@ -94,6 +94,29 @@ def test_only_the_five_nearest_drivers_are_routed(get_travel_seconds):
     assert set(origins) == {driver.last_location for driver in drivers[-5:]}
 
 
+def test_candidates_of_one_job_are_not_routed_to_a_distant_job(get_travel_seconds):
+    for distance_m in range(0, 500, 100):
+        create_driver_at(distance_m)
+        create_driver_at(5000 - distance_m)
+    create_job_at(0)
+    create_job_at(5000)
+
+    run_dispatch_pass()
+
+    matrix_sizes = [tuple(map(len, call.args)) for call in get_travel_seconds.call_args_list]
+    assert matrix_sizes == [(5, 1), (5, 1)]
+
+
+def test_jobs_that_share_their_five_nearest_drivers_are_all_offered(get_travel_seconds):
+    for distance_m in range(100, 800, 100):
+        create_driver_at(distance_m)
+        create_job_at(0)
+
+    run_dispatch_pass()
+
+    assert Offer.objects.count() == 7
+
+
 def test_large_batch_is_matched_without_routing(get_travel_seconds):
     for distance_m in range(0, 1600, 100):
         create_driver_at(distance_m)
