@@ -11,6 +11,9 @@ import type { TestApp } from "./createTestApp";
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
+/** Covers the timers with which a list renders its next batch (50 ms) and a tab ends its transition (48 ms). */
+const UI_TIMER_MS = 50;
+
 const backListeners = new Set<BackListener>();
 const renderedApps = new Set<TestApp>();
 
@@ -23,6 +26,7 @@ afterEach(() => {
     services.queryClient.clear();
   }
   renderedApps.clear();
+  jest.useRealTimers();
 });
 
 /** Runs `step`, then lets promises and renders settle. Wrap each call that changes a mounted app in it. */
@@ -31,13 +35,11 @@ export async function runStep(step: () => unknown): Promise<void> {
     await step();
     await flushPromises();
   });
-  // The renders that `act` flushed on exit may have started requests.
-  await act(flushPromises);
-}
-
-/** The tab navigator sets its state from a real timer, one frame and 32 ms after a tab is selected. */
-function waitForTabTransition(): Promise<void> {
-  return runStep(() => new Promise((resolve) => setTimeout(resolve, 60)));
+  // The renders that `act` flushed on exit may have started requests and timers.
+  await act(async () => {
+    if (renderedApps.size > 0) jest.advanceTimersByTime(UI_TIMER_MS);
+    await flushPromises();
+  });
 }
 
 /** Mounts the whole app over the services of `app`. The default `MapView` draws nothing. */
@@ -45,6 +47,10 @@ export async function renderApp(
   app: TestApp,
   MapView: MapViewComponent = () => null,
 ): Promise<void> {
+  // UI libraries set state from timers. Fake ones fire only in `runStep` and cannot outlive the test.
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
+  });
   renderedApps.add(app);
   jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
     backListeners.add(listener);
@@ -52,7 +58,6 @@ export async function renderApp(
   });
   render(<App services={app.services} MapView={MapView} />);
   await runStep(flushPromises);
-  await waitForTabTransition();
 }
 
 export async function pressControl(
@@ -60,7 +65,6 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   await runStep(() => fireEvent.press(screen.getByRole(role, { name })));
-  if (role === "tab") await waitForTabTransition();
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

@@ -146,9 +146,7 @@ test("5,000 jobs mount a bounded number of rows, also after scrolling", async ()
         layoutMeasurement: viewport,
       },
     });
-    await waitFor(() => expect(getMountedJobs().includes(jobs[rowIndex + 10])).toBe(true), {
-      timeout: 20_000,
-    });
+    await waitFor(() => expect(getMountedJobs().includes(jobs[rowIndex + 10])).toBe(true));
   }
   expect(getMountedJobs().length).toBeLessThan(100);
 });
