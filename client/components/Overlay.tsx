@@ -7,27 +7,38 @@ import {
   type SetStateAction,
   useContext,
   useEffect,
+  useId,
   useState,
 } from "react";
 import { Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Host, Portal } from "react-native-portalize";
 
 import { useBackHandler } from "@/hooks/useBackHandler";
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+/** An earlier touch was aimed at the screen below: a double tap, or a tap just as an offer arrives. */
+export const TOUCH_GUARD_MS = 400;
+
+interface OverlayStack {
+  /** The mounted overlays, topmost last. */
+  overlayIds: string[];
+  setOverlayIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const OverlayStackContext = createContext<OverlayStack | null>(null);
 
 /** Portalize's host. It hides `children` from screen readers while an `Overlay` is mounted. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
       <Host>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.fill}>
+        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>
       </Host>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
@@ -42,15 +53,20 @@ interface OverlayProps {
 
 /** A modal layer above every screen. `children` render outside the navigator and cannot use its hooks. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactElement {
-  const setOverlayCount = useRequiredContext(OverlayCountContext, "OverlayCountContext");
+  const { overlayIds, setOverlayIds } = useRequiredContext(
+    OverlayStackContext,
+    "OverlayStackContext",
+  );
+  const overlayId = useId();
+  const acceptsTouches = useHasElapsed(TOUCH_GUARD_MS);
   const isInsideScreen = useContext(NavigationContext) !== undefined;
   useBackHandler(() => onDismiss?.());
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   return (
     <>
@@ -58,12 +74,15 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
       <Portal>
         <View
           role="dialog"
-          aria-modal
+          aria-hidden={overlayIds.at(-1) !== overlayId}
           aria-label={label}
           onAccessibilityEscape={onDismiss}
           style={[styles.fill, style]}
         >
           {children}
+          {!acceptsTouches && (
+            <View testID="touch-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+          )}
         </View>
       </Portal>
     </>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 
 import type { Zone } from "@/api/types";
 import { CallDispatchButton } from "@/components/CallDispatchButton";
@@ -8,6 +8,7 @@ import { Notice, type NoticeProps } from "@/components/Notice";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { useServices } from "@/hooks/useServices";
 import type { OfferBlocker } from "@/lib/availability";
 import { findZoneEntry } from "@/lib/zoneEntry";
@@ -60,7 +61,7 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
       tone: "danger",
       icon: "user-x",
       title: "Your account is suspended",
-      message: "You will be signed out once your work has synced.",
+      message: "You'll be signed out once your work has synced.",
     },
     signInExpired: {
       icon: "clock",
@@ -70,7 +71,7 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
     offline: {
       icon: "cloud-off",
       title: "No connection",
-      message: "Your work is saved on this phone and syncs when you're back online.",
+      message: "Your work is saved on your phone and syncs when you're back online.",
       action: createAction("Reconnect", () => realtime.reconnect()),
     },
     noUnit: {
@@ -93,14 +94,14 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
     },
     locationDisabled: {
       icon: "map-pin",
-      title: "Location is off on this phone",
+      title: "Location is off on your phone",
       message: "Turn it on to get requests near you.",
       action: createAction("Turn on location", fixLocation),
     },
     unitLow: {
       icon: "battery",
       title: "Recharge your unit",
-      message: `Requests resume when its battery is at ${formatPercent(RESERVE_SOC)} or more.`,
+      message: `Requests resume once it's above ${formatPercent(RESERVE_SOC)}.`,
       action: isUnitConnected
         ? undefined
         : createAction("Check battery again", () => unit.connectUnit()),
@@ -108,7 +109,7 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
     noFix: {
       icon: "crosshair",
       title: "No GPS signal",
-      message: "Requests need your position. Move out of the garage or away from tall buildings.",
+      message: "Requests need your position. Drive to a spot with open sky.",
       action: createAction("Check location settings", () => device.system.openSettings("location")),
     },
     outsideZone: {
@@ -137,8 +138,5 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
 }
 
 function DelayedNotice(noticeProps: NoticeProps): ReactElement | null {
-  const { clock } = useServices().device;
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => clock.setTimer(NO_FIX_NOTICE_DELAY_MS, () => setIsDue(true)), [clock]);
-  return isDue ? <Notice {...noticeProps} /> : null;
+  return useHasElapsed(NO_FIX_NOTICE_DELAY_MS) ? <Notice {...noticeProps} /> : null;
 }
