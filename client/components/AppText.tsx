@@ -11,6 +11,12 @@ export interface AppTextProps extends TextProps {
   align?: "left" | "center" | "right";
 }
 
+/** Larger variants scale less, but none becomes smaller than body text at 200%. */
+function getMaxFontScale(variant: TextVariant): number {
+  if (variant === "heading") return 1.5;
+  return typography[variant].fontSize > typography.heading.fontSize ? 1.2 : 2;
+}
+
 export function AppText({
   variant = "body",
   color = "textPrimary",
@@ -19,10 +25,9 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= typography.heading.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? 1.2 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

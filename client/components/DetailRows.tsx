@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/layout";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import { AppText } from "./AppText";
 import { ListCard } from "./ListCard";
@@ -12,14 +13,18 @@ export interface DetailRow {
 }
 
 export function DetailRows({ rows }: { rows: DetailRow[] }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ListCard>
       {rows.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.row}>
-          <AppText color="textMuted" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText variant="bodyStrong" align="right" style={styles.value}>
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.row, !hasLargeText && styles.inlineRow]}
+        >
+          <AppText color="textMuted">{label}</AppText>
+          <AppText variant="bodyStrong" style={!hasLargeText && styles.inlineValue}>
             {value}
           </AppText>
         </View>
@@ -29,7 +34,7 @@ export function DetailRows({ rows }: { rows: DetailRow[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.md },
-  label: { maxWidth: "60%" },
-  value: { flex: 1 },
+  row: { paddingVertical: spacing.md },
+  inlineRow: { flexDirection: "row", gap: spacing.md },
+  inlineValue: { flex: 1, textAlign: "right" },
 });

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { type Tone, toneColorNames } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { Formatter } from "@/lib/format";
 import { type FinishedJob, getChargeSeconds } from "@/lib/history/jobList";
 import { cancelReasonLabels, getVehicleName, jobStatusLabels } from "@/lib/labels";
@@ -54,6 +55,7 @@ function getRowAppearance(
 export const JobRow = memo(function JobRow({ job }: { job: FinishedJob }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const align = useHasLargeText() ? "left" : "right";
   const syncStatus = useAppStore("outbox", (state) => getSyncStatus(state.entries, job.id));
   const { icon, tone, subtitle } = getRowAppearance(job, syncStatus, formatter);
   const title = getVehicleName(job);
@@ -74,10 +76,10 @@ export const JobRow = memo(function JobRow({ job }: { job: FinishedJob }): React
       trailing={
         isPaid ? (
           <View>
-            <AppText variant="bodyStrong" align="right">
+            <AppText variant="bodyStrong" align={align}>
               {earnings}
             </AppText>
-            <AppText variant="caption" color="textMuted" align="right">
+            <AppText variant="caption" color="textMuted" align={align}>
               {energy}
             </AppText>
           </View>

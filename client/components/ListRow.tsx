@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/layout";
 import type { ColorName, Tone } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -16,7 +17,7 @@ interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   tileSize?: number;
-  /** Short text at the end of the row. */
+  /** Short text at the end of the row. With large text it moves under the titles, as `trailing` does. */
   value?: string;
   valueColor?: ColorName;
   trailing?: ReactNode;
@@ -40,11 +41,25 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   "aria-label": accessibleName = [title, subtitle, value].filter(Boolean).join(", "),
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const details = (
+    <>
+      {value ? (
+        <AppText variant="callout" color={valueColor} style={!hasLargeText && styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={tileSize} />}
       <View style={styles.titles}>
-        <AppText variant={subtitle ? "bodyStrong" : "body"} numberOfLines={2}>
+        <AppText
+          variant={subtitle ? "bodyStrong" : "body"}
+          numberOfLines={hasLargeText ? undefined : 3}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -52,13 +67,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value ? (
-        <AppText variant="callout" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      {!hasLargeText && details}
       {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
     </>
   );
@@ -77,10 +88,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-
     paddingVertical: spacing.md,
   },
   singleLineRow: { minHeight: 52, paddingVertical: spacing.sm },
   titles: { flex: 1 },
-  value: { maxWidth: "45%" },
+  value: { maxWidth: "45%", textAlign: "right" },
+  stackedDetails: { alignItems: "flex-start" },
 });

@@ -26,7 +26,7 @@ export function ScreenHeader({
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       <View style={styles.titles}>
         {overline ? (
-          <AppText variant="label" color="textMuted">
+          <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
             {overline}
           </AppText>
         ) : null}

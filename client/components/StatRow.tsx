@@ -7,6 +7,9 @@ import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Divider } from "./Divider";
 
+/** Three columns of a small phone have no width for more. */
+const MAX_FONT_SCALE = 1.3;
+
 export interface Stat {
   label: string;
   value: string;
@@ -30,14 +33,25 @@ export function StatRow({ stats, isRaised }: StatRowProps): ReactElement {
             style={styles.stat}
           >
             <View style={styles.quantity}>
-              <AppText variant="heading">{value}</AppText>
+              <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {value}
+              </AppText>
               {unit ? (
-                <AppText variant="captionStrong" color="textMuted">
+                <AppText
+                  variant="captionStrong"
+                  color="textMuted"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
                   {unit}
                 </AppText>
               ) : null}
             </View>
-            <AppText variant="caption" color="textMuted" align="center">
+            <AppText
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {label}
             </AppText>
           </View>

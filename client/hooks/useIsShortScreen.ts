@@ -2,7 +2,8 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_HEIGHT = 720;
 
-/** Whether a screen that cannot scroll needs its compact layout. */
+/** Whether a screen needs its compact layout, because the phone is small or its text is large. */
 export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(1, fontScale) < MIN_REGULAR_HEIGHT;
 }

@@ -50,10 +50,14 @@ export function Timeline({ job, events }: TimelineProps): ReactElement {
           {index > 0 && <View style={[styles.connector, { backgroundColor: colors.border }]} />}
           <View style={styles.step}>
             <IconTile {...STEP_TILES[status]} size={TILE_SIZE} />
-            <AppText variant={status === job.status ? "bodyStrong" : "body"} style={styles.label}>
+            <AppText
+              variant={status === job.status ? "bodyStrong" : "body"}
+              maxFontSizeMultiplier={1.6}
+              style={styles.label}
+            >
               {jobStatusLabels[status]}
             </AppText>
-            <AppText variant="callout" color="textMuted">
+            <AppText variant="callout" color="textMuted" maxFontSizeMultiplier={1.2}>
               {formatTime(time)}
             </AppText>
           </View>

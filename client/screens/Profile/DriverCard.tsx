@@ -21,7 +21,7 @@ export function DriverCard({ driver }: { driver: Driver }): ReactElement {
         aria-hidden
         style={[styles.avatar, { backgroundColor: applyOpacity(colors.onHero, 0.14) }]}
       >
-        <AppText variant="heading" color="onHero">
+        <AppText variant="heading" color="onHero" maxFontSizeMultiplier={1}>
           {getInitials(displayName)}
         </AppText>
       </View>

@@ -9,6 +9,8 @@ import { Skeleton } from "@/components/Skeleton";
 import { spacing } from "@/constants/layout";
 import type { Tone } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import type { Totals } from "@/lib/history/totals";
 
 export interface TotalsProps {
@@ -47,15 +49,17 @@ interface TotalTileProps {
 }
 
 function TotalTile({ icon, tone, label, value, isLoading }: TotalTileProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const isShortScreen = useIsShortScreen();
   return (
     <Card
       accessible
       aria-busy={isLoading}
       aria-label={`${label}: ${value ?? "not loaded"}`}
-      style={styles.tile}
+      style={[styles.tile, isShortScreen && styles.compactTile, !hasLargeText && styles.inlineTile]}
     >
-      <IconTile icon={icon} tone={tone} />
-      <View>
+      <IconTile icon={icon} tone={tone} size={isShortScreen ? 32 : 40} />
+      <View style={styles.text}>
         {isLoading ? (
           <Skeleton width={44} height={20} style={styles.skeleton} />
         ) : (
@@ -71,13 +75,9 @@ function TotalTile({ icon, tone, label, value, isLoading }: TotalTileProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
-  tile: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingRight: 0,
-  },
+  tile: { flex: 1, gap: spacing.md },
+  compactTile: { gap: spacing.sm, padding: spacing.md },
+  inlineTile: { flexDirection: "row", alignItems: "center" },
+  text: { flexShrink: 1 },
   skeleton: { marginVertical: spacing.xs },
 });
