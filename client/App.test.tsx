@@ -27,6 +27,21 @@ test("after a render error, Try again returns to the active job", async () => {
   expect(screen.getByRole("button", { name: "Arrived" })).toBeVisible();
 });
 
+test("a charge can be stopped from the error screen", async () => {
+  const app = await createTestApp();
+  await app.startCharge();
+  await renderApp(app);
+  const logError = jest.spyOn(console, "error").mockImplementation();
+  await runStep(() => app.services.stores.charge.setState({ powerCurve: [null] }));
+  logError.mockRestore();
+  expect(screen.getByText("Something went wrong")).toBeVisible();
+  await runStep(() => app.services.stores.charge.setState({ powerCurve: [] }));
+
+  await pressButton("Stop");
+  await pressButton("Stop charging");
+  expect(app.unit.getStatus().isCharging).toBe(false);
+});
+
 test("a locale that changed in the background applies on return", async () => {
   const app = await createTestApp();
   await app.signIn();

@@ -1,13 +1,22 @@
 import { Component, type ReactNode } from "react";
 
+import { useAppStore } from "@/hooks/useAppStore";
+
 import { Button } from "./Button";
 import { CallDispatchButton } from "./CallDispatchButton";
 import { EmptyState } from "./EmptyState";
 import { OverlayHost } from "./Overlay";
 import { Screen } from "./Screen";
+import { StopChargeButton } from "./StopChargeButton";
 
 interface ErrorBoundaryState {
   hasError: boolean;
+}
+
+/** An error that recurs on Session Control must not leave the driver without Stop. */
+function StopButtonWhileCharging(): ReactNode {
+  const isCharging = useAppStore("job", (state) => state.job?.status === "charging");
+  return isCharging && <StopChargeButton />;
 }
 
 /** Catches render errors, which React logs. The services run outside React and are not affected. */
@@ -30,6 +39,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
                 icon="refresh-cw"
                 onPress={() => this.setState({ hasError: false })}
               />
+              <StopButtonWhileCharging />
               <CallDispatchButton />
             </>
           }

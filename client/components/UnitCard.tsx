@@ -8,6 +8,7 @@ import { toneColorNames } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useServices } from "@/hooks/useServices";
 import { useUnitBattery } from "@/hooks/useUnitBattery";
 import { useUnitLinkStatus } from "@/hooks/useUnitLinkStatus";
 
@@ -44,6 +45,7 @@ export function UnitCard({ unit, children }: UnitCardProps): ReactElement {
 }
 
 function PairedUnitCard({ unit, children }: UnitCardProps & { unit: Unit }): ReactElement {
+  const services = useServices();
   const { formatEnergy, formatPercent } = useFormatter();
   const { soc, isLow } = useUnitBattery();
   const link = useUnitLinkStatus();
@@ -52,7 +54,7 @@ function PairedUnitCard({ unit, children }: UnitCardProps & { unit: Unit }): Rea
       ? formatEnergy(Math.floor(availableKwh))
       : null,
   );
-  const fix = useAsyncAction(() => link.fix?.applyFix());
+  const connection = useAsyncAction(() => services.unit.connectUnit());
   const batteryTone = isLow ? "danger" : "primary";
 
   return (
@@ -67,7 +69,7 @@ function PairedUnitCard({ unit, children }: UnitCardProps & { unit: Unit }): Rea
             variant="caption"
             color={link.tone === "primary" ? "textMuted" : toneColorNames[link.tone]}
           >
-            {availableEnergy ? `${link.label} · ${availableEnergy} available` : link.label}
+            {availableEnergy ? `${link.pillLabel} · ${availableEnergy} available` : link.title}
           </AppText>
         </View>
         {soc !== null && (
@@ -83,16 +85,8 @@ function PairedUnitCard({ unit, children }: UnitCardProps & { unit: Unit }): Rea
           tone={availableEnergy ? batteryTone : "neutral"}
         />
       )}
-      {link.fix && (
-        <Button
-          label={link.fix.label}
-          variant="tinted"
-          icon="bluetooth"
-          isPending={fix.isPending}
-          onPress={fix.runAction}
-        />
-      )}
-      {link.fix && <ErrorNotice message={fix.errorMessage} />}
+      {link.action && <Button {...link.action} variant="tinted" onPress={connection.runAction} />}
+      {link.action && <ErrorNotice message={connection.errorMessage} />}
       {children}
     </Card>
   );

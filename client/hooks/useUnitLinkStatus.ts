@@ -1,42 +1,72 @@
+import type { IconName } from "@/components/Icon";
 import type { Tone } from "@/constants/theme";
+import type { UnitState } from "@/stores/unitStore";
 
 import { useAppStore } from "./useAppStore";
-import { useServices } from "./useServices";
 
-export interface UnitLinkStatus {
-  label: string;
+interface LinkStatus {
+  pillLabel: string;
   tone: Tone;
-  fix?: { label: string; applyFix: () => unknown };
+  title: string;
+  advice?: string;
+  /** The appearance of the Connect button, if it can help. */
+  action?: { label: string; icon: IconName; isPending?: boolean };
 }
 
-/** Describes the Bluetooth link to the paired unit, with the action that restores it. */
-export function useUnitLinkStatus(): UnitLinkStatus {
-  const { device, permissions, unit } = useServices();
-  const permission = useAppStore("permissions", (state) => state.bluetooth);
-  const bluetoothState = useAppStore("unit", (state) => state.bluetoothState);
-  const linkState = useAppStore("unit", (state) => state.linkState);
+const CONNECT_ACTION = { label: "Connect", icon: "bluetooth" } as const;
 
-  if (linkState === "connected") return { label: "Connected", tone: "primary" };
-  if (permission !== "granted" || bluetoothState === "unauthorized") {
-    return {
-      label: "Bluetooth not allowed",
-      tone: "warning",
-      fix: { label: "Allow Bluetooth", applyFix: () => permissions.fixPermission("bluetooth") },
-    };
-  }
-  if (bluetoothState === "off") {
-    return {
-      label: "Bluetooth is off",
-      tone: "warning",
-      fix: { label: "Turn on Bluetooth", applyFix: () => device.system.openSettings("bluetooth") },
-    };
-  }
-  if (bluetoothState === "unsupported")
-    return { label: "This phone has no Bluetooth", tone: "danger" };
-  if (linkState === "connecting") return { label: "Connecting…", tone: "info" };
-  return {
-    label: linkState === "failed" ? "Out of range" : "Not connected",
+const LINK_STATUSES = {
+  connected: { pillLabel: "Connected", tone: "primary", title: "Unit connected" },
+  disconnected: {
+    pillLabel: "Not connected",
+    tone: "neutral",
+    title: "Connect to your unit",
+    advice: "Your phone controls it over Bluetooth",
+    action: CONNECT_ACTION,
+  },
+  connecting: {
+    pillLabel: "Connecting",
+    tone: "info",
+    title: "Connecting to your unit",
+    advice: "Stay close to the van",
+    action: { ...CONNECT_ACTION, label: "Connecting", isPending: true },
+  },
+  failed: {
+    pillLabel: "Out of range",
     tone: "warning",
-    fix: { label: "Connect to unit", applyFix: () => unit.connectUnit() },
-  };
+    title: "Can't reach your unit",
+    advice: "Check that it's on and move closer",
+    action: CONNECT_ACTION,
+  },
+  off: {
+    pillLabel: "Bluetooth off",
+    tone: "warning",
+    title: "Bluetooth is off",
+    advice: "Turn it on in your phone's settings",
+    action: { label: "Open settings", icon: "external-link" },
+  },
+  unauthorized: {
+    pillLabel: "Not allowed",
+    tone: "warning",
+    title: "Bluetooth isn't allowed",
+    advice: "Allow it for Kilovan in your phone's settings",
+    action: { label: "Open settings", icon: "external-link" },
+  },
+  unsupported: {
+    pillLabel: "No Bluetooth",
+    tone: "danger",
+    title: "This phone has no Bluetooth",
+    advice: "Sign in on another phone to charge",
+  },
+} satisfies Record<string, LinkStatus>;
+
+function selectLinkStatus({ bluetoothState, linkState }: UnitState): LinkStatus {
+  return LINK_STATUSES[
+    bluetoothState === "on" || bluetoothState === "unknown" ? linkState : bluetoothState
+  ];
+}
+
+/** Describes the Bluetooth link to the paired unit. `unit.connectUnit` performs each `action`. */
+export function useUnitLinkStatus(): LinkStatus {
+  return useAppStore("unit", selectLinkStatus);
 }

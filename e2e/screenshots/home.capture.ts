@@ -76,7 +76,7 @@ test("Shift Home on shift", async ({ app, page }) => {
   await page.evaluate(() => world.getPairedUnit().setSoc(59));
   await expect(app.getText("59%")).toBeVisible();
   await app.setConditions({ isUnitInRange: false });
-  await expect(app.getText("Out of range")).toBeVisible();
+  await expect(app.getText("Can't reach your unit")).toBeVisible();
   await captureState(page, "home-unit-out-of-range");
 });
 

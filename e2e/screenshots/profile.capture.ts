@@ -16,7 +16,7 @@ test("Profile, settings and permissions", async ({ app, page }) => {
   await app.getButton("Close").click();
 
   await app.setConditions({ isBluetoothOn: false });
-  await expect(app.getButton("Turn on Bluetooth")).toBeVisible();
+  await expect(app.getText("Bluetooth is off")).toBeVisible();
   await captureState(page, "profile-bluetooth-off", { isDense: true });
 
   await app.setConditions({
@@ -24,7 +24,7 @@ test("Profile, settings and permissions", async ({ app, page }) => {
     isBluetoothAllowed: false,
     locationPermission: "approximate",
   });
-  await expect(app.getButton("Allow Bluetooth")).toBeVisible();
+  await expect(app.getText("Bluetooth isn't allowed")).toBeVisible();
   await captureState(page, "profile-bluetooth-denied");
 
   await app.getButton(/^Permissions/).click();

@@ -100,6 +100,15 @@ test.each([
   expect(screen.getByRole("switch", { name: /shift/i })).toBeOnTheScreen();
 });
 
+test("a rejected meter reading has a button that opens the sync list", async () => {
+  app.faults.rejectRequests("POST /sessions/:id/end", 400, "invalid_request");
+  await renderSummary();
+
+  await pressButton("Review sync");
+
+  expect(screen.getByRole("button", { name: "Retry: Final meter reading" })).toBeOnTheScreen();
+});
+
 test("a Complete that cannot be stored is reported and keeps the summary", async () => {
   await renderSummary();
   app.device.storage.isLocked = true;

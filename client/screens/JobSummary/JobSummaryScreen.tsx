@@ -16,23 +16,19 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
 import type { Formatter } from "@/lib/format";
+import { getChargeSeconds } from "@/lib/history/jobList";
 
 import { OutcomeHeading } from "./OutcomeHeading";
 import { FailureNotice, SyncNotice } from "./SummaryNotices";
 
 function createSessionRows(session: ChargeSession, formatter: Formatter): DetailRow[] {
-  const { startedAt, endedAt, startSoc, endSoc, meterStartWh, meterStopWh } = session;
+  const { startSoc, endSoc, meterStartWh, meterStopWh } = session;
   const formatSoc = (soc: number | null): string =>
     soc === null ? "unknown" : formatter.formatPercent(soc);
   const formatMeter = (meterWh: number): string => formatter.formatNumber(meterWh / 1000, 3, 3);
   return [
     { label: "Energy delivered", value: formatter.formatEnergy(session.energyKwh, 3) },
-    {
-      label: "Duration",
-      value: formatter.formatDuration(
-        (Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / 1000,
-      ),
-    },
+    { label: "Duration", value: formatter.formatDuration(getChargeSeconds(session) ?? 0) },
     {
       label: "Car battery",
       value:

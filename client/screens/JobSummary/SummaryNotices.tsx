@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import type { ChargeSession, Job } from "@/api/types";
@@ -25,6 +26,7 @@ export function FailureNotice({ session }: { session: ChargeSession }): ReactEle
 }
 
 export function SyncNotice({ job }: { job: Job }): ReactElement | null {
+  const navigation = useNavigation();
   const isOnline = useAppStore("connection", (state) => state.status === "online");
   const unsentEnd = useAppStore("outbox", ({ entries }) =>
     entries.find((entry) => entry.jobId === job.id && entry.kind === "sessionEnd"),
@@ -34,7 +36,8 @@ export function SyncNotice({ job }: { job: Job }): ReactElement | null {
     return (
       <Notice
         tone="danger"
-        message="This charge is saved on your phone but couldn't sync. Retry from Profile, or call dispatch."
+        message="This charge is saved on your phone but couldn't sync."
+        action={{ label: "Review sync", onPress: () => navigation.navigate("Sync") }}
       />
     );
   }

@@ -5,9 +5,8 @@ import { Notice } from "@/components/Notice";
 import { ProgressRing } from "@/components/ProgressRing";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useUnitLinkStatus } from "@/hooks/useUnitLinkStatus";
 import { LINK_LOSS_TIMEOUT_MS } from "@/unit/messages";
-
-import { useLinkStatus } from "./useLinkStatus";
 
 function Countdown({ deadline }: { deadline: number }): ReactElement {
   const remainingMs = Math.min(LINK_LOSS_TIMEOUT_MS, Math.max(0, deadline - useCurrentTime()));
@@ -29,7 +28,7 @@ function Countdown({ deadline }: { deadline: number }): ReactElement {
 
 /** Shows while the unit may be delivering power and the phone cannot reach it. */
 export function LinkBanner({ hasStarted }: { hasStarted: boolean }): ReactElement | null {
-  const link = useLinkStatus();
+  const link = useUnitLinkStatus();
   const deadline = useAppStore("charge", (state) => state.reconnectDeadline);
   const isConnected = useAppStore("unit", (state) => state.linkState === "connected");
   const isBluetoothOn = useAppStore("unit", (state) => state.bluetoothState === "on");

@@ -4,15 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { CallDispatchButton } from "@/components/CallDispatchButton";
 import { CancelJobSheet } from "@/components/CancelJobSheet";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { ErrorNotice } from "@/components/ErrorNotice";
+import { StopChargeButton } from "@/components/StopChargeButton";
 import { spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
+import { useUnitLinkStatus } from "@/hooks/useUnitLinkStatus";
 import { getStartBlocker, type StartBlocker } from "@/services/charging/startBlocker";
-
-import { useLinkStatus } from "./useLinkStatus";
 
 const BLOCKER_HINTS: Record<StartBlocker, string> = {
   not_connected: "Connect to your unit first",
@@ -24,7 +23,7 @@ const BLOCKER_HINTS: Record<StartBlocker, string> = {
 /** Puts the Connect button beside `children` while the link is down. */
 function ConnectRow({ children }: { children: ReactNode }): ReactElement {
   const { unit } = useServices();
-  const { action } = useLinkStatus();
+  const { action } = useUnitLinkStatus();
   const connection = useAsyncAction(() => unit.connectUnit());
   return (
     <>
@@ -72,40 +71,10 @@ export function StartActions(): ReactElement {
 }
 
 export function StopActions(): ReactElement {
-  const { charging } = useServices();
-  const isStopping = useAppStore("charge", (state) => state.phase === "stopping");
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmStop(): void {
-    setIsConfirming(false);
-    void charging.stopCharge();
-  }
-
   return (
-    <>
-      <ConnectRow>
-        <Button
-          label={isStopping ? "Stopping" : "Stop"}
-          variant="outline"
-          tone="danger"
-          icon="square"
-          isPending={isStopping}
-          onPress={() => setIsConfirming(true)}
-          style={styles.grow}
-        />
-      </ConnectRow>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        icon="zap-off"
-        tone="danger"
-        title="Stop charging?"
-        message="You're paid for the energy delivered so far. This charge can't be restarted."
-        confirmLabel="Stop charging"
-        cancelLabel="Keep charging"
-        onConfirm={confirmStop}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <ConnectRow>
+      <StopChargeButton style={styles.grow} />
+    </ConnectRow>
   );
 }
 

@@ -4,12 +4,11 @@ import type { ReactElement } from "react";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { StatusPill } from "@/components/StatusPill";
 import { useAppStore } from "@/hooks/useAppStore";
-
-import { useLinkStatus } from "./useLinkStatus";
+import { useUnitLinkStatus } from "@/hooks/useUnitLinkStatus";
 
 export function SessionHeader({ hasStarted }: { hasStarted: boolean }): ReactElement {
   const navigation = useNavigation();
-  const { pillLabel, tone } = useLinkStatus();
+  const { pillLabel, tone } = useUnitLinkStatus();
   const phase = useAppStore("charge", (state) => state.phase);
   const isReconnecting = useAppStore("charge", (state) => state.reconnectDeadline !== null);
   const startedTitle = phase === "stopping" ? "Stopping" : "Charging";

@@ -5,18 +5,17 @@ import { ListRow } from "@/components/ListRow";
 import { SectionLabel } from "@/components/SectionLabel";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useUnitLinkStatus } from "@/hooks/useUnitLinkStatus";
 import { faultLabels } from "@/lib/faultLabels";
 import { isUnitBatteryLow } from "@/services/charging/startBlocker";
 import { RESERVE_SOC } from "@/unit/messages";
-
-import { useLinkStatus } from "./useLinkStatus";
 
 const PASSED = { icon: "check", tone: "primary", tileSize: 32 } as const;
 const UNKNOWN = { icon: "minus", tone: "neutral", tileSize: 32 } as const;
 const BLOCKED = { icon: "alert-circle", tone: "warning", tileSize: 32 } as const;
 
 function LinkRow({ isConnected }: { isConnected: boolean }): ReactElement {
-  const { title, advice, tone } = useLinkStatus();
+  const { title, advice, tone } = useUnitLinkStatus();
   const unitId = useAppStore("unit", (state) => state.pairing?.unitId);
   if (isConnected) return <ListRow {...PASSED} title={title} value={unitId} />;
   return (
