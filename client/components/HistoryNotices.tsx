@@ -19,7 +19,7 @@ export function HistoryNotices({ error }: { error: Error | null }): ReactElement
   const offlineDetail =
     pendingCount > 0
       ? `${getCountLabel(pendingCount, "job")} will sync later.`
-      : "Showing saved jobs.";
+      : "Figures may be out of date.";
 
   return (
     <>

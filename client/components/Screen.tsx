@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import {
-  RefreshControl,
+  type RefreshControlProps,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -13,6 +13,8 @@ import { sizes, spacing } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useTheme } from "@/hooks/useTheme";
 
+const CONTENT_BOTTOM_PADDING = spacing.lg;
+
 interface ScreenProps {
   /** Fixed above the content. */
   header?: ReactNode;
@@ -22,9 +24,7 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** Pass false if a child scrolls by itself. The content then has no padding; see `useBottomInset`. */
   isScrollable?: boolean;
-  /** Enables pull to refresh. */
-  onRefresh?: () => void;
-  isRefreshing?: boolean;
+  refreshControl?: ReactElement<RefreshControlProps>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -34,14 +34,16 @@ export function Screen({
   footer,
   backdrop,
   isScrollable = true,
-  onRefresh,
-  isRefreshing = false,
+  refreshControl,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
   const safeAreaStyle = {
     paddingTop: insets.top + spacing.sm,
     paddingLeft: insets.left,
@@ -58,20 +60,12 @@ export function Screen({
           contentContainerStyle={[
             styles.column,
             styles.content,
-            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+            { paddingBottom: CONTENT_BOTTOM_PADDING + (footer ? 0 : bottomInset) },
             contentStyle,
           ]}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.primary}
-                colors={[colors.primary]}
-                progressBackgroundColor={colors.surfaceRaised}
-              />
-            )
-          }
+          refreshControl={refreshControl}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           {children}
         </ScrollView>
@@ -83,7 +77,10 @@ export function Screen({
           style={[
             styles.column,
             styles.footer,
-            { paddingBottom: Math.max(bottomInset + spacing.xs, spacing.lg) },
+            {
+              paddingBottom: Math.max(bottomInset + spacing.xs, spacing.lg),
+              borderColor: isOverflowing ? colors.border : "transparent",
+            },
           ]}
         >
           {footer}
@@ -99,5 +96,10 @@ const styles = StyleSheet.create({
   column: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   header: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.gutter },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+  },
 });

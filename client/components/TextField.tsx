@@ -74,9 +74,11 @@ export function TextField({
         )}
       </View>
       {error ? (
-        <AppText variant="callout" color="danger" role="alert" aria-live="polite">
-          {error}
-        </AppText>
+        <View accessible role="alert" aria-live="polite">
+          <AppText variant="callout" color="danger">
+            {error}
+          </AppText>
+        </View>
       ) : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Has VoiceOver read `text` when it changes. iOS has no live regions; Android uses `aria-live`. */
+/** Has VoiceOver read `text` when it changes. iOS has no live regions; Android honours `aria-live` on a `View` only. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
     if (text && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);

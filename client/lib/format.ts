@@ -22,7 +22,6 @@ const DATE_STYLES = {
   weekdayMonthDay: { weekday: "short", month: "short", day: "numeric" },
   full: { year: "numeric", month: "short", day: "numeric" },
   monthYear: { year: "numeric", month: "long" },
-  weekday: { weekday: "long" },
   weekdayInitial: { weekday: "narrow" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -51,7 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           />
         )}
         <View
-          role="tablist"
+          // iOS has no trait for "tablist".
+          accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
           style={[
             styles.tabs,
             {

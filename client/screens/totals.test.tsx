@@ -39,6 +39,19 @@ test("a correction on the server changes all three screens", async () => {
   await expectTodayTotals(1, "7.5", "$3.38");
 });
 
+test("earnings in two currencies show on all three screens", async () => {
+  const app = await createAppAt("2027-01-07T15:00:00Z");
+  app.server.addFinishedJob({ endedAt: "2027-01-07T13:00:00Z" });
+  app.server.addFinishedJob({ endedAt: "2027-01-07T14:00:00Z", currency: "EUR" });
+  await app.signIn();
+  await renderApp(app);
+  expect(screen.getByText("plus $4.50")).toBeVisible();
+  await openTab("History");
+  expect(screen.getByText("20 kWh · €4.50 plus $4.50")).toBeVisible();
+  await openTab("Earnings");
+  expect(screen.getByLabelText(/: €4\.50 plus \$4\.50$/)).toBeVisible();
+});
+
 test("day boundary: a job completed at 22:30Z on October 11 is on October 12 in Berlin", async () => {
   const app = await createAppAt("2026-10-11T22:30:00Z", "Europe/Berlin");
   app.server.addFinishedJob({ endedAt: "2026-10-11T21:59:59Z" });

@@ -24,7 +24,7 @@ test("Earnings with weeks of jobs", async ({ app, page }) => {
 
   await page.getByRole("radio", { name: "Week" }).click();
   await app.setConditions({ isAirplaneMode: true });
-  await expect(app.getText("Showing saved jobs")).toBeVisible();
+  await expect(app.getText("Figures may be out of date")).toBeVisible();
   await captureState(page, "earnings-offline");
   for (let step = 0; step < 4; step += 1) await app.getButton("Previous week").click();
   await expect(app.getText("Not saved on your phone")).toBeVisible();

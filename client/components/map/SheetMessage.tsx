@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -8,8 +8,10 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 export function SheetMessage(props: ComponentProps<typeof EmptyState>): ReactElement {
   useAnnouncement(props.title);
   return (
-    <ScrollView aria-live="assertive" alwaysBounceVertical={false}>
-      <EmptyState {...props} />
+    <ScrollView alwaysBounceVertical={false}>
+      <View aria-live="assertive" collapsable={false}>
+        <EmptyState {...props} />
+      </View>
     </ScrollView>
   );
 }

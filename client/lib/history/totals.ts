@@ -1,6 +1,7 @@
 import { Decimal } from "decimal.js";
 
 import type { Job } from "@/api/types";
+import type { Formatter } from "@/lib/format";
 
 export interface Totals {
   /** Completed jobs only. A failed or cancelled job counts in `energyKwh` and `earnings`. */
@@ -23,4 +24,16 @@ export function calculateTotals(jobs: readonly Job[], currency: string): Totals 
     earnings: sumDecimals(paidJobs.map((job) => job.earnings)).toFixed(2),
     currency,
   };
+}
+
+/** Returns one amount for each currency, `firstCurrency` first. A driver who changed zones can have several. */
+export function formatEarnings(
+  jobs: readonly Job[],
+  firstCurrency: string,
+  { formatMoney }: Formatter,
+): string[] {
+  const currencies = new Set([firstCurrency, ...jobs.map((job) => job.currency)]);
+  return [...currencies].map((currency) =>
+    formatMoney(calculateTotals(jobs, currency).earnings, currency),
+  );
 }

@@ -69,9 +69,9 @@ export function BarChart({
             >
               <Svg width="100%" height={height}>
                 <Rect
-                  x="10%"
+                  x="13%"
                   y={height - barHeight}
-                  width="80%"
+                  width="74%"
                   height={barHeight}
                   rx={Math.min(BAR_RADIUS, barHeight / 2)}
                   fill={colors[color]}
@@ -116,14 +116,15 @@ export function BarChartSkeleton({ height }: { height: number }): ReactElement {
   return (
     <View style={[styles.chart, styles.skeleton]}>
       {SKELETON_HEIGHT_SHARES.map((share) => (
-        <Skeleton key={share} width="11.5%" height={share * height} radius={BAR_RADIUS} />
+        <Skeleton key={share} width="10.5%" height={share * height} radius={BAR_RADIUS} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: "row" },
+  // The columns extend into the card's padding, which widens their touch targets.
+  chart: { flexDirection: "row", marginHorizontal: -spacing.sm },
   column: { flex: 1, paddingTop: LABEL_HEIGHT },
   valueLabel: { position: "absolute", left: -spacing.lg, right: -spacing.lg },
   axisLabel: { marginTop: spacing.xs, marginHorizontal: -spacing.md },

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { useServices } from "@/hooks/useServices";
+import { useHistoryRefreshControl } from "@/hooks/useHistoryRefreshControl";
 import { useToday } from "@/hooks/useToday";
 
 import { getPeriod, type PeriodKind } from "./period";
@@ -16,9 +15,8 @@ const KIND_OPTIONS: { value: PeriodKind; label: string }[] = [
 ];
 
 export function EarningsScreen(): ReactElement {
-  const { history } = useServices();
   const today = useToday();
-  const refresh = useAsyncAction(() => history.refreshHistory());
+  const refreshControl = useHistoryRefreshControl();
   const [kind, setKind] = useState<PeriodKind>("week");
   // Null follows the current date across midnight.
   const [pastDate, setPastDate] = useState<string | null>(null);
@@ -43,8 +41,7 @@ export function EarningsScreen(): ReactElement {
           }
         />
       }
-      onRefresh={refresh.runAction}
-      isRefreshing={refresh.isPending}
+      refreshControl={refreshControl}
     >
       <PeriodReport
         period={getPeriod(kind, pastDate ?? today)}

@@ -7,7 +7,7 @@ import { spacing } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { PeriodTotals } from "@/hooks/usePeriodTotals";
 import { getDateRangeLabel, getDayLabel } from "@/lib/history/dateLabels";
-import { calculateTotals } from "@/lib/history/totals";
+import { formatEarnings } from "@/lib/history/totals";
 
 import type { Period } from "./period";
 
@@ -28,13 +28,7 @@ export function PeriodHeading({
     period.kind === "week"
       ? getDateRangeLabel(period, today, formatter)
       : getDayLabel(period.startDate, today, formatter);
-  // A driver who changed zones can have earnings in several currencies.
-  const currencies = totals
-    ? [...new Set([totals.currency, ...jobs.map((job) => job.currency)])]
-    : [];
-  const amounts = currencies.map((currency) =>
-    formatter.formatMoney(calculateTotals(jobs, currency).earnings, currency),
-  );
+  const amounts = totals ? formatEarnings(jobs, totals.currency, formatter) : [];
 
   return (
     <View

@@ -30,6 +30,11 @@ interface PeriodReportProps {
   onOpenPeriod: (kind: PeriodKind, date: string) => void;
 }
 
+function getEmptyMessage({ kind, endDate }: Period, today: string): string {
+  if (endDate < today) return `No jobs that ${kind}`;
+  return kind === "week" ? "No jobs this week" : "No jobs today";
+}
+
 export function PeriodReport({ period, today, onOpenPeriod }: PeriodReportProps): ReactElement {
   const formatter = useFormatter();
   const { formatEnergy, formatMoney, formatNumber, locale } = formatter;
@@ -87,9 +92,7 @@ export function PeriodReport({ period, today, onOpenPeriod }: PeriodReportProps)
             field="earnings"
             formatValue={(value) => formatMoney(value, totals.currency)}
             formatShortValue={(value) => formatMoney(value, totals.currency, 0)}
-            emptyMessage={
-              hasJobs ? undefined : `No jobs ${kind === "week" ? "in this week" : "on this day"}`
-            }
+            emptyMessage={hasJobs ? undefined : getEmptyMessage(period, today)}
           />
         )}
         {hasJobs && (

@@ -1,23 +1,23 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
-import { RefreshControl, SectionList, StyleSheet, View, type ViewToken } from "react-native";
+import { SectionList, StyleSheet, View, type ViewToken } from "react-native";
 
 import { Divider } from "@/components/Divider";
 import { HistoryNotices } from "@/components/HistoryNotices";
 import { JobRow } from "@/components/JobRow";
 import { SectionLabel } from "@/components/SectionLabel";
 import { radii, sizes, spacing } from "@/constants/layout";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHistoryRefreshControl } from "@/hooks/useHistoryRefreshControl";
 import { useJobs } from "@/hooks/useJobs";
-import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
 import { getDayStart } from "@/lib/calendar";
 import { getDayLabel } from "@/lib/history/dateLabels";
 import { getContiguousJobs, groupJobsByDay, type JobDay } from "@/lib/history/days";
 import type { FinishedJob } from "@/lib/history/jobList";
+import { formatEarnings } from "@/lib/history/totals";
 import type { TimeRange } from "@/lib/timeRanges";
 
 import { EmptyList, NextPage } from "./ListPlaceholders";
@@ -29,8 +29,6 @@ interface JobListProps {
 }
 
 export function JobList({ range, onClearFilter }: JobListProps): ReactElement {
-  const { history } = useServices();
-  const { colors } = useTheme();
   const { timeZone } = useFormatter().locale;
   const today = useToday();
   const bottomInset = useBottomInset();
@@ -45,7 +43,7 @@ export function JobList({ range, onClearFilter }: JobListProps): ReactElement {
   const nextPage = useJobs({ from: range.from, to: loadedFrom }, nextPageTo - 1);
   const hasNextPage = loadedFrom > range.from;
 
-  const refresh = useAsyncAction(() => history.refreshHistory());
+  const refreshControl = useHistoryRefreshControl();
   const sections = useMemo(
     () =>
       groupJobsByDay(getContiguousJobs(jobs, loadedFrom, range.to), loadedFrom, timeZone).map(
@@ -89,23 +87,21 @@ export function JobList({ range, onClearFilter }: JobListProps): ReactElement {
       }
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.runAction}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }
 
-function DayHeader({ day: { date, totals }, today }: { day: JobDay; today: string }): ReactElement {
+function DayHeader({
+  day: { date, jobs, totals },
+  today,
+}: {
+  day: JobDay;
+  today: string;
+}): ReactElement {
   const formatter = useFormatter();
   const detail = totals
-    ? `${formatter.formatEnergy(totals.energyKwh)} · ${formatter.formatMoney(totals.earnings, totals.currency)}`
+    ? `${formatter.formatEnergy(totals.energyKwh)} · ${formatEarnings(jobs, totals.currency, formatter).join(" plus ")}`
     : undefined;
   return (
     <SectionLabel

@@ -116,7 +116,7 @@ describe("settings", () => {
 
   test("the distance unit overrides the phone's", async () => {
     await pressButton(/^Distances/);
-    await pressControl("radio", "Kilometers");
+    await pressControl("radio", "Kilometres");
     await runStep(async () => {
       await app.startShift();
       app.server.emitOffer({ offer: { distanceM: 2400 } });

@@ -21,7 +21,7 @@ const APPEARANCE_OPTIONS: RadioOption<SettingsState["appearance"]>[] = [
 
 const DISTANCE_OPTIONS: RadioOption<SettingsState["distanceUnit"]>[] = [
   { value: "system", label: "Automatic" },
-  { value: "km", label: "Kilometers" },
+  { value: "km", label: "Kilometres" },
   { value: "mi", label: "Miles" },
 ];
 

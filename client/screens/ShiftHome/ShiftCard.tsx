@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Job } from "@/api/types";
 import { AppText } from "@/components/AppText";
 import { HeroCard, type HeroGradient } from "@/components/HeroCard";
 import { Skeleton } from "@/components/Skeleton";
@@ -8,17 +9,19 @@ import { StatusDot } from "@/components/StatusDot";
 import { Switch } from "@/components/Switch";
 import { spacing } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useServices } from "@/hooks/useServices";
 import type { AvailabilityStatus } from "@/lib/availability";
+import { formatEarnings } from "@/lib/history/totals";
 
 import type { TotalsProps } from "./TodayTiles";
 import { useAvailability } from "./useAvailability";
 
 const STATUS_LABELS: Record<AvailabilityStatus, string> = {
   waiting: "Waiting for requests",
-  onJob: "On a job",
+  onJob: "On a job, requests paused",
   offShift: "Not receiving requests",
   connecting: "Connecting…",
   offline: "Offline – not receiving jobs",
@@ -44,12 +47,20 @@ function getDotColor(status: AvailabilityStatus): ColorName {
   return status === "waiting" || status === "onJob" ? "heroAccent" : "heroWarning";
 }
 
-export function ShiftCard({ totals, isLoading }: TotalsProps): ReactElement {
+export function ShiftCard({
+  totals,
+  jobs,
+  isLoading,
+}: TotalsProps & { jobs: Job[] }): ReactElement {
   const { shift } = useServices();
-  const { formatMoney } = useFormatter();
+  const formatter = useFormatter();
   const { status } = useAvailability();
   const isOnShift = useAppStore("shift", (state) => state.isOnShift);
   const isChanging = useAppStore("shift", (state) => state.isChanging);
+  const [earnings, ...otherEarnings] = totals
+    ? formatEarnings(jobs, totals.currency, formatter)
+    : ["–"];
+  useAnnouncement(isOnShift ? STATUS_LABELS[status] : null);
 
   return (
     <HeroCard gradient={isOnShift ? getOnShiftGradient(status) : "navy"} style={styles.card}>
@@ -58,11 +69,9 @@ export function ShiftCard({ totals, isLoading }: TotalsProps): ReactElement {
           <AppText variant="heading" color="onHero">
             {isOnShift ? "You're on shift" : "You're off shift"}
           </AppText>
-          <View style={styles.statusRow}>
-            <View style={styles.dot}>
-              <StatusDot color={getDotColor(status)} isPulsing={status === "waiting"} />
-            </View>
-            <AppText variant="callout" color="onHeroMuted" aria-live="polite" style={styles.fill}>
+          <View accessible aria-live="polite" style={styles.statusRow}>
+            <StatusDot color={getDotColor(status)} isPulsing={status === "waiting"} />
+            <AppText variant="callout" color="onHeroMuted" style={styles.fill}>
               {STATUS_LABELS[status]}
             </AppText>
           </View>
@@ -83,9 +92,14 @@ export function ShiftCard({ totals, isLoading }: TotalsProps): ReactElement {
           <Skeleton width={160} height={44} color="onHero" style={styles.skeleton} />
         ) : (
           <AppText variant="figure" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-            {totals ? formatMoney(totals.earnings, totals.currency) : "–"}
+            {earnings}
           </AppText>
         )}
+        {otherEarnings.map((amount) => (
+          <AppText key={amount} variant="calloutStrong" color="onHero">
+            plus {amount}
+          </AppText>
+        ))}
       </View>
     </HeroCard>
   );
@@ -95,7 +109,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xxl, paddingBottom: spacing.lg },
   fill: { flex: 1 },
   shiftRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  statusRow: { flexDirection: "row", gap: spacing.sm, marginTop: 2 },
-  dot: { paddingTop: 6, paddingLeft: 2 },
+  statusRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginTop: 2,
+    paddingLeft: 2,
+  },
   skeleton: { marginVertical: 6 },
 });

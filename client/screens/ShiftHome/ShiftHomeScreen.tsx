@@ -9,10 +9,11 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { StatusPill } from "@/components/StatusPill";
 import { UnitCard } from "@/components/UnitCard";
 import { useAppStore } from "@/hooks/useAppStore";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useHistoryRefreshControl } from "@/hooks/useHistoryRefreshControl";
+import { useHistoryRetry } from "@/hooks/useHistoryRetry";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { usePeriodTotals } from "@/hooks/usePeriodTotals";
-import { useServices } from "@/hooks/useServices";
 import { getErrorMessage } from "@/lib/errorMessages";
 import { getFirstName, getGreeting } from "@/lib/greeting";
 
@@ -24,31 +25,27 @@ import { ShiftCard } from "./ShiftCard";
 import { TodayTiles } from "./TodayTiles";
 
 export function ShiftHomeScreen(): ReactElement | null {
-  const { history } = useServices();
   const driver = useAppStore("auth", (state) => state.driver);
   const shiftError = useAppStore("shift", (state) => state.error);
-  const isOffline = useAppStore("connection", (state) => state.status === "offline");
+  const isOffline = useIsOffline();
   const today = usePeriodTotals();
-  const refresh = useAsyncAction(() => history.refreshHistory());
+  const refreshControl = useHistoryRefreshControl();
+  const retryAction = useHistoryRetry();
   if (driver === null) return null;
 
   const isLoading = today.totals === undefined && today.error === null;
   return (
-    <Screen
-      header={<GreetingHeader driver={driver} />}
-      onRefresh={refresh.runAction}
-      isRefreshing={refresh.isPending}
-    >
-      <ShiftCard totals={today.totals} isLoading={isLoading} />
+    <Screen header={<GreetingHeader driver={driver} />} refreshControl={refreshControl}>
+      <ShiftCard totals={today.totals} jobs={today.jobs} isLoading={isLoading} />
       <ErrorNotice message={shiftError && getErrorMessage(shiftError)} />
       <ActiveJobCard />
       <BlockerNotices zone={driver.zone} />
       {today.error && !isOffline && (
         <Notice
-          tone="danger"
-          title="Today's totals didn't load"
+          tone={today.totals ? "warning" : "danger"}
+          title={today.totals ? "Today's totals may be out of date" : "Today's totals didn't load"}
           message="Your jobs and earnings are safe."
-          action={{ label: "Try again", onPress: refresh.runAction, isPending: refresh.isPending }}
+          action={retryAction}
         />
       )}
       <TodayTiles totals={today.totals} isLoading={isLoading} />

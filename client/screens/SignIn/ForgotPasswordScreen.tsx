@@ -67,9 +67,7 @@ export function ForgotPasswordScreen({
         </>
       }
     >
-      <AppText color="textMuted">
-        Enter the email that you sign in with, and we will send you a link to set a new password.
-      </AppText>
+      <AppText color="textMuted">{"We'll email you a link to set a new password."}</AppText>
       <EmailField
         autoFocus
         value={email}

@@ -11,6 +11,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { sizes, spacing } from "@/constants/layout";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { useServices } from "@/hooks/useServices";
 import type { RootScreenProps } from "@/navigation/types";
 
@@ -19,7 +20,7 @@ import { UnsyncedJob } from "./UnsyncedJob";
 export function SyncScreen({ navigation }: RootScreenProps<"Sync">): ReactElement {
   const { outbox, realtime } = useServices();
   const { entries, unsyncedJobs } = useAppStore("outbox", (state) => state);
-  const isOffline = useAppStore("connection", (state) => state.status === "offline");
+  const isOffline = useIsOffline();
   const sync = useAsyncAction(() => {
     if (isOffline) realtime.reconnect();
     return outbox.flushOutbox();
@@ -33,7 +34,7 @@ export function SyncScreen({ navigation }: RootScreenProps<"Sync">): ReactElemen
           icon="check-circle"
           tone="primary"
           title="Everything is synced"
-          message="Work that you do without a connection waits here until it can be sent."
+          message="Work you do offline waits here until it can be sent."
         />
       </Screen>
     );
@@ -66,13 +67,13 @@ export function SyncScreen({ navigation }: RootScreenProps<"Sync">): ReactElemen
           isOffline ? (
             <Notice
               icon="cloud-off"
-              message="You're offline. These updates are saved on this phone and sync when you're back online."
+              message="You're offline. These updates are saved on your phone and will sync later."
             />
           ) : (
             <Notice
               tone="info"
               icon="upload-cloud"
-              message="These updates stay saved on this phone until dispatch has them."
+              message="These updates stay on your phone until dispatch has them."
             />
           )
         }
