@@ -71,11 +71,13 @@ test("Admin: start page and jobs", async ({ admin, page }) => {
   await admin.openSection("Overview");
   await admin.getRegion("Flagged jobs").getByRole("link").first().click();
   await capturePage(page, "job-flagged", "Pay is held");
-  await admin.clickLink("Correct energy");
+  await admin.clickLink("Correct pay");
   await admin.fillFields({ "Energy (kWh)": "18.37", Reason: "Read from the unit’s own log." });
   await capturePage(page, "job-correct", "recalculated");
-  await admin.submitForm("Correct energy");
+  await admin.submitForm("Correct pay");
   await capturePage(page, "job-corrected", "18.37 kWh");
+  await admin.clickLink("Flag for review");
+  await capturePage(page, "job-flag", "pay may be wrong");
 
   await admin.openSection("Jobs");
   await capturePage(page, "jobs", "Next");

@@ -13,9 +13,10 @@ from charging.models import ChargeSession, EndReason
 from charging.pay import adjust_job_energy, get_session_energy_kwh, set_job_energy
 from common.errors import BadRequestError, ConflictError
 from jobs.audit import flag_job, record_audit_entry, require_reason, set_flag_reasons
+from jobs.dispatcher_actions import has_ended_with_driver
 from jobs.models import MAX_BATTERY_KWH, AuditAction, Job
 from jobs.services import lock_job, move_job
-from jobs.statuses import ACTIVE_STATUSES, FINAL_STATUSES, CancelReason, JobStatus
+from jobs.statuses import ACTIVE_STATUSES, CancelReason, JobStatus
 from jobs.timestamps import clamp_timestamp
 
 
@@ -44,21 +45,29 @@ def close_job(job_id: uuid.UUID, *, actor: User, reason: str) -> Job:
     return job
 
 
+def can_correct_job(job: Job) -> bool:
+    return job.is_flagged and has_ended_with_driver(job)
+
+
 @transaction.atomic
-def correct_job(job_id: uuid.UUID, *, energy_kwh: Decimal, actor: User, reason: str) -> Job:
-    """Set a finished job's energy, recalculate its earnings and clear its flag.
+def correct_job(
+    job_id: uuid.UUID, *, energy_kwh: Decimal, rate_per_kwh: Decimal, actor: User, reason: str
+) -> Job:
+    """Set a flagged job's energy and rate, recalculate its earnings and clear its flag.
 
     The session keeps the unit's readings. The driver sees `reason` in the job's details.
     """
     reason = require_reason(reason)
     job = lock_job(job_id)
-    if job.status not in FINAL_STATUSES or job.driver_id is None:
-        raise ConflictError("cannot_correct", "Only a driver's finished job can be corrected.")
+    if not can_correct_job(job):
+        raise ConflictError("cannot_correct", "Only a flagged, finished job can be corrected.")
     max_energy_kwh = job.unit.capacity_kwh if job.unit else MAX_BATTERY_KWH
     if not 0 <= energy_kwh <= max_energy_kwh:
         message = f"The energy must be between 0 and {max_energy_kwh.normalize():f} kWh."
         raise BadRequestError("invalid_request", message, {"energyKwh": [message]})
 
+    job.rate_per_kwh = rate_per_kwh
+    job.save(update_fields=["rate_per_kwh"])
     energy_kwh = energy_kwh.quantize(Decimal("0.001"), ROUND_HALF_UP)
     adjust_job_energy(job, energy_kwh, AuditAction.CORRECTED, reason, actor)
     set_flag_reasons(job, [])

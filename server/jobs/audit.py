@@ -35,11 +35,11 @@ def record_audit_entry(
     )
 
 
-def flag_job(job: Job, reason: str) -> None:
+def flag_job(job: Job, reason: str, actor: User | None = None) -> None:
     """Hold the job's pay for review. `reason` is one line of text."""
     if reason in job.flag_reason.splitlines():
         return
-    record_audit_entry(job, AuditAction.FLAGGED, reason)
+    record_audit_entry(job, AuditAction.FLAGGED, reason, actor=actor)
     set_flag_reasons(job, [*job.flag_reason.splitlines(), reason])
 
 

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from accounts.models import User
 from common.errors import ConflictError
-from jobs.audit import record_audit_entry, require_reason, set_flag_reasons
+from jobs.audit import flag_job, record_audit_entry, require_reason, set_flag_reasons
 from jobs.customer_requests import prepare_job
 from jobs.models import MIN_TARGET_KWH, AuditAction, Job
 from jobs.services import (
@@ -71,6 +71,21 @@ def redispatch_job(job_id: uuid.UUID, *, actor: User, reason: str = "") -> Job:
     return get_request_jobs(job.request_id).latest("attempt_number")
 
 
+def has_ended_with_driver(job: Job) -> bool:
+    return job.ended_at is not None and job.driver_id is not None
+
+
+@transaction.atomic
+def flag_job_as_dispatcher(job_id: uuid.UUID, *, actor: User, reason: str) -> Job:
+    """Hold a finished job's pay for review, which allows a correction."""
+    reason = require_reason(reason)
+    job = lock_job(job_id)
+    if not has_ended_with_driver(job):
+        raise ConflictError("cannot_flag", "Only a driver's finished job can be flagged.")
+    flag_job(job, " ".join(reason.split()), actor)
+    return job
+
+
 @transaction.atomic
 def approve_job(job_id: uuid.UUID, *, actor: User, reason: str) -> Job:
     """Release a flagged job's pay, unchanged, to the next statement."""
@@ -78,6 +93,8 @@ def approve_job(job_id: uuid.UUID, *, actor: User, reason: str) -> Job:
     job = lock_job(job_id)
     if not job.is_flagged:
         raise ConflictError("job_not_flagged", "This job is not flagged.")
+    if job.status == JobStatus.CHARGING:
+        raise ConflictError("job_charging", "This job is still charging, so its pay is not known.")
     set_flag_reasons(job, [])
     record_audit_entry(job, AuditAction.APPROVED, reason, actor=actor)
     return job

@@ -18,7 +18,11 @@ def close_job(job):
 
 def correct_job(job, energy_kwh, reason="Read from the unit"):
     return dispatcher_actions.correct_job(
-        job.id, energy_kwh=Decimal(energy_kwh), actor=UserFactory(), reason=reason
+        job.id,
+        energy_kwh=Decimal(energy_kwh),
+        rate_per_kwh=job.rate_per_kwh,
+        actor=UserFactory(),
+        reason=reason,
     )
 
 
@@ -135,15 +139,20 @@ def test_unreliable_record_does_not_replace_a_correction(
 @pytest.mark.parametrize("energy_kwh", ["-0.001", "100.001"])
 def test_correction_must_fit_the_unit(energy_kwh):
     with pytest.raises(BadRequestError, match="between 0 and 100 kWh"):
-        correct_job(JobFactory(status="completed"), energy_kwh)
+        correct_job(JobFactory(status="completed", is_flagged=True), energy_kwh)
 
 
 def test_correction_requires_a_reason():
     with pytest.raises(BadRequestError, match="Give a reason"):
-        correct_job(JobFactory(status="completed"), "1", reason="")
+        correct_job(JobFactory(status="completed", is_flagged=True), "1", reason="")
 
 
 @pytest.mark.parametrize("status", ["charging", "cancelled"])
 def test_running_or_unassigned_job_cannot_be_corrected(status):
     with pytest.raises(ConflictError, match="finished job"):
-        correct_job(JobFactory(status=status), "1")
+        correct_job(JobFactory(status=status, is_flagged=True), "1")
+
+
+def test_unflagged_job_cannot_be_corrected():
+    with pytest.raises(ConflictError, match="flagged"):
+        correct_job(JobFactory(status="completed"), "1")

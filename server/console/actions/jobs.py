@@ -1,6 +1,6 @@
 from typing import Any
 
-from charging.dispatcher_actions import close_job, correct_job
+from charging.dispatcher_actions import can_correct_job, close_job, correct_job
 from console.actions.base import RecordAction
 from console.forms.base import ReasonForm
 from console.forms.jobs import ClosureForm, CorrectionForm
@@ -9,14 +9,16 @@ from console.templatetags.console import format_energy, format_money
 from jobs.dispatcher_actions import (
     approve_job,
     cancel_job_as_dispatcher,
+    flag_job_as_dispatcher,
     get_redispatch_error,
+    has_ended_with_driver,
     redispatch_job,
 )
-from jobs.models import AuditAction, Job
+from jobs.models import Job
 from jobs.services import get_request_jobs
-from jobs.statuses import ACTIVE_STATUSES, CANCELLABLE_STATUSES, FINAL_STATUSES, JobStatus
+from jobs.statuses import ACTIVE_STATUSES, CANCELLABLE_STATUSES, JobStatus
 
-REVIEW_ACTIONS = (AuditAction.APPROVED, AuditAction.CORRECTED)
+STATEMENT_NOTE = "If a statement already paid it, the next one has the difference."
 CLOSE_DESCRIPTIONS: dict[str, str] = {
     JobStatus.CHARGING: "The job fails with the last energy that the phone reported, and is "
     "flagged for review. This does not stop the unit.",
@@ -90,6 +92,25 @@ class CloseJob(RecordAction[Job]):
         close_job(self.record.id, actor=self.actor, **values)
 
 
+class FlagJob(RecordAction[Job]):
+    slug = "flag"
+    label = "Flag for review"
+    success_message = "Job flagged. You can now correct or approve it."
+    form_class = ReasonForm
+
+    def is_available(self) -> bool:
+        return has_ended_with_driver(self.record) and not self.record.is_flagged
+
+    def get_description(self) -> str:
+        return (
+            "Use this when the job’s pay may be wrong. Statements leave it out until it is "
+            "approved or corrected, and the driver sees that it is under review."
+        )
+
+    def perform_action(self, values: dict[str, Any]) -> None:
+        flag_job_as_dispatcher(self.record.id, actor=self.actor, **values)
+
+
 class ApproveJob(RecordAction[Job]):
     slug = "approve"
     label = "Approve"
@@ -97,13 +118,13 @@ class ApproveJob(RecordAction[Job]):
     form_class = ReasonForm
 
     def is_available(self) -> bool:
-        return self.record.is_flagged
+        return self.record.is_flagged and self.record.status != JobStatus.CHARGING
 
     def get_record_state(self) -> str:
         return " ".join([_format_pay(self.record), *self.record.flag_reason.splitlines()])
 
     def get_description(self) -> str:
-        return f"The flag is cleared, and the next statement pays {_format_pay(self.record)}."
+        return f"The flag is cleared and the job pays {_format_pay(self.record)}. {STATEMENT_NOTE}"
 
     def perform_action(self, values: dict[str, Any]) -> None:
         approve_job(self.record.id, actor=self.actor, **values)
@@ -111,28 +132,23 @@ class ApproveJob(RecordAction[Job]):
 
 class CorrectJob(RecordAction[Job]):
     slug = "correct"
-    label = "Correct energy"
-    success_message = "Energy and earnings corrected."
+    label = "Correct pay"
+    success_message = "Pay corrected."
     form_class = CorrectionForm
 
     def is_available(self) -> bool:
-        """A job stays correctable after its review, so that a mistake in it can be fixed."""
-        job = self.record
-        if job.status not in FINAL_STATUSES or job.driver_id is None:
-            return False
-        return job.is_flagged or job.audit_entries.filter(action__in=REVIEW_ACTIONS).exists()
+        return can_correct_job(self.record)
 
     def get_record_state(self) -> str:
         return _format_pay(self.record)
 
     def get_initial_values(self) -> dict[str, Any]:
-        return {"energy_kwh": self.record.energy_kwh}
+        return {"energy_kwh": self.record.energy_kwh, "rate_per_kwh": self.record.rate_per_kwh}
 
     def get_description(self) -> str:
         return (
-            f"The job now pays {_format_pay(self.record)}. Its earnings are recalculated at the "
-            "same rate and its flag is cleared. If a statement already paid it, the next one has "
-            "the difference."
+            f"The job now pays {_format_pay(self.record)}. Its earnings are recalculated and its "
+            f"flag is cleared. {STATEMENT_NOTE}"
         )
 
     def perform_action(self, values: dict[str, Any]) -> None:

@@ -7,7 +7,7 @@ from django.http import HttpRequest
 
 from charging.models import ChargeSession
 from charging.pay import get_session_energy_kwh
-from console.actions.jobs import ApproveJob, CancelJob, CloseJob, CorrectJob, RedispatchJob
+from console.actions.jobs import ApproveJob, CancelJob, CloseJob, CorrectJob, FlagJob, RedispatchJob
 from console.admin.base import ConsoleAdmin
 from console.admin.lists import (
     RequestDateFilter,
@@ -55,7 +55,7 @@ class JobAdmin(ConsoleAdmin[Job]):
     add_label = "Create request"
     added_message = "Request created."
     empty_list_message = "Requests from the customer app and from this site appear here."
-    record_actions = (ApproveJob, CorrectJob, RedispatchJob, CloseJob, CancelJob)
+    record_actions = (ApproveJob, CorrectJob, RedispatchJob, FlagJob, CloseJob, CancelJob)
 
     # No column is sortable: only the orderings of get_ordering have an index.
     list_display = (

@@ -17,6 +17,13 @@ class CompactDecimalField(forms.DecimalField):
         return f"{value.normalize():f}" if isinstance(value, Decimal) else value
 
 
+class RateField(CompactDecimalField):
+    def __init__(self, help_text: str) -> None:
+        super().__init__(
+            label="Rate per kWh", min_value=0, max_digits=10, decimal_places=4, help_text=help_text
+        )
+
+
 class ReasonField(forms.CharField):
     def __init__(self, help_text: str) -> None:
         super().__init__(

@@ -5,7 +5,7 @@ from django import forms
 
 from common.errors import ApiError
 from common.geo import Coordinate
-from console.forms.base import CompactDecimalField, ReasonField, add_service_error
+from console.forms.base import CompactDecimalField, RateField, ReasonField, add_service_error
 from console.maps import SvgMap, create_location_map, format_coordinate
 from fleet.zones import find_zone
 from jobs.customer_requests import prepare_job
@@ -84,4 +84,5 @@ class CorrectionForm(forms.Form):
     energy_kwh = CompactDecimalField(
         label="Energy (kWh)", min_value=0, max_digits=9, decimal_places=3
     )
+    rate_per_kwh = RateField("For this job only.")
     reason = ReasonField("Kept in the audit trail. The driver sees it in the app.")

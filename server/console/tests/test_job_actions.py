@@ -25,15 +25,20 @@ def run_action(client, job, slug, **values):
     return response
 
 
+def correct_job(client, job, energy_kwh, rate_per_kwh="0.45"):
+    return run_action(client, job, "correct", energy_kwh=energy_kwh, rate_per_kwh=rate_per_kwh)
+
+
 @pytest.mark.parametrize(
     ("fields", "expected_slugs"),
     [
         ({"status": "requested"}, ["cancel"]),
         ({"status": "en_route"}, ["redispatch", "close", "cancel"]),
         ({"status": "charging"}, ["close"]),
-        ({"status": "completed"}, []),
+        ({"status": "charging", "is_flagged": True}, ["close"]),
+        ({"status": "completed"}, ["flag"]),
         ({"status": "completed", "is_flagged": True}, ["approve", "correct"]),
-        ({"status": "failed"}, ["redispatch"]),
+        ({"status": "failed"}, ["redispatch", "flag"]),
         ({"status": "cancelled", "cancel_reason": "customer_cancelled"}, []),
     ],
 )
@@ -75,21 +80,50 @@ def test_approve_clears_the_flag_and_keeps_the_pay(dispatcher_client, flagged_jo
 
 
 def test_correct_recalculates_the_pay(dispatcher_client, flagged_job):
-    run_action(dispatcher_client, flagged_job, "correct", energy_kwh="18.37")
+    correct_job(dispatcher_client, flagged_job, "18.37")
 
     assert (flagged_job.is_flagged, flagged_job.earnings) == (False, Decimal("8.27"))
 
 
-def test_correction_can_be_corrected(dispatcher_client, flagged_job):
-    run_action(dispatcher_client, flagged_job, "correct", energy_kwh="1")
+def test_mistyped_rate_can_be_corrected(dispatcher_client):
+    job = JobFactory(status="completed", energy_kwh=20, rate_per_kwh=45, is_flagged=True)
 
-    run_action(dispatcher_client, flagged_job, "correct", energy_kwh="10")
+    response = correct_job(dispatcher_client, job, "20", rate_per_kwh="0.45")
+
+    assert (job.rate_per_kwh, job.earnings) == (Decimal("0.45"), Decimal("9.00"))
+    assert "from 20 kWh (900.00 USD) to 20 kWh (9.00 USD)" in get_text(response, "Audit trail")
+
+
+def test_flag_holds_the_pay_and_records_reason_and_actor(dispatcher_client, dispatcher):
+    job = JobFactory(status="completed")
+
+    run_action(dispatcher_client, job, "flag", reason="The customer\r\ndisputes it.")
+
+    assert (job.is_flagged, job.flag_reason) == (True, "The customer disputes it.")
+    assert job.audit_entries.values_list("action", "actor").get() == ("flagged", dispatcher.id)
+
+
+def test_charge_that_a_lost_phone_never_reported_can_be_paid(dispatcher_client):
+    job = JobFactory(status="arriving")
+    run_action(dispatcher_client, job, "close")
+
+    run_action(dispatcher_client, job, "flag")
+    correct_job(dispatcher_client, job, "18.37")
+
+    assert (job.is_flagged, job.earnings) == (False, Decimal("8.27"))
+
+
+def test_correction_can_be_corrected(dispatcher_client, flagged_job):
+    correct_job(dispatcher_client, flagged_job, "1")
+    run_action(dispatcher_client, flagged_job, "flag")
+
+    correct_job(dispatcher_client, flagged_job, "10")
 
     assert flagged_job.earnings == Decimal("4.50")
 
 
 def test_audit_trail_shows_change_reason_and_actor(dispatcher_client, dispatcher, flagged_job):
-    response = run_action(dispatcher_client, flagged_job, "correct", energy_kwh="18.37")
+    response = correct_job(dispatcher_client, flagged_job, "18.37")
 
     text = get_text(response, "Audit trail")
     assert f"Corrected from 20 kWh (9.00 USD) to 18.37 kWh (8.27 USD) {REASON}" in text
@@ -97,7 +131,7 @@ def test_audit_trail_shows_change_reason_and_actor(dispatcher_client, dispatcher
 
 
 def test_service_error_is_shown_beside_its_field(dispatcher_client, flagged_job):
-    response = run_action(dispatcher_client, flagged_job, "correct", energy_kwh="101")
+    response = correct_job(dispatcher_client, flagged_job, "101")
 
     assert get_form_errors(response) == {
         "energy_kwh": ["The energy must be between 0 and 100 kWh."]
@@ -126,7 +160,7 @@ def test_approval_is_refused_if_the_pay_changed_meanwhile(dispatcher_client, fla
 
 
 @pytest.mark.parametrize("slug", ["cancel", "redispatch", "close", "approve", "correct"])
-def test_completed_job_refuses_every_action(dispatcher_client, slug):
+def test_unflagged_completed_job_cannot_be_changed(dispatcher_client, slug):
     job = JobFactory(status="completed", energy_kwh=Decimal(20))
 
     response = run_action(dispatcher_client, job, slug, energy_kwh="1")

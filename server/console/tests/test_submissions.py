@@ -44,7 +44,8 @@ def test_concurrent_submissions_create_one_request(dispatcher):
 def test_repeated_action_has_one_audit_entry(dispatcher_client):
     job = JobFactory(status="completed", is_flagged=True)
     url = get_record_url(job, "correct")
-    data = get_hidden_values(dispatcher_client, url) | {"energy_kwh": "0", "reason": "No charge"}
+    data = {"energy_kwh": "0", "rate_per_kwh": "0.45", "reason": "No charge"}
+    data |= get_hidden_values(dispatcher_client, url)
 
     dispatcher_client.post(url, data)
     dispatcher_client.post(url, data)

@@ -132,3 +132,10 @@ def test_approval_requires_a_reason(dispatcher):
 def test_approval_requires_a_flag(dispatcher):
     with pytest.raises(ConflictError, match="not flagged"):
         approve_job(JobFactory(status="completed").id, actor=dispatcher, reason="Checked")
+
+
+def test_approval_waits_until_the_energy_is_known(dispatcher):
+    job = JobFactory(status="charging", is_flagged=True)
+
+    with pytest.raises(ConflictError, match="still charging"):
+        approve_job(job.id, actor=dispatcher, reason="Checked")

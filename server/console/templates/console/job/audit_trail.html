@@ -5,7 +5,7 @@
     {% for entry in audit_entries %}
       <li>
         <strong>{{ entry }}</strong>
-        {% if entry.energy_kwh != entry.previous_energy_kwh %}
+        {% if entry.energy_kwh != entry.previous_energy_kwh or entry.earnings != entry.previous_earnings %}
           from {{ entry.previous_energy_kwh|format_energy }} ({{ entry.previous_earnings|format_money:job.currency }})
           to {{ entry.energy_kwh|format_energy }} ({{ entry.earnings|format_money:job.currency }})
         {% endif %}
