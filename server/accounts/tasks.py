@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from smtplib import SMTPServerDisconnected
 from uuid import UUID
 
 from celery import shared_task
@@ -18,10 +19,17 @@ MAIL_RETRY_PERIOD = timedelta(days=1)
 
 @shared_task
 def send_pending_mail() -> None:
-    """Send every queued account mail. One that fails stays queued for the next periodic run."""
-    for mail_id in PendingMail.objects.order_by("created_at").values_list("id", flat=True):
+    """Send every queued account mail. One that fails stays queued for the next periodic run.
+
+    A timeout ends the run, because one timeout per mail would occupy the Celery processes that
+    deliver pushes. The newest mail goes first, so one that always times out blocks no later mail.
+    """
+    for mail_id in PendingMail.objects.order_by("-created_at").values_list("id", flat=True):
         try:
             _send_mail(mail_id)
+        except (TimeoutError, SMTPServerDisconnected) as error:
+            logger.error("The mail server did not respond for mail %s: %s", mail_id, error)
+            return
         except (OSError, ValueError) as error:
             logger.error("Could not send mail %s: %s", mail_id, error)
 

@@ -20,11 +20,9 @@ BATCH_SIZE = 2000
 
 @transaction.atomic
 def write_next_statement() -> Statement | None:
-    """Write the oldest pending statement and return it, or None if none is pending."""
-    # Serializes writers: each must see the lines of all others, or an amount is stated twice.
-    with connection.cursor() as cursor:
-        cursor.execute("SET LOCAL lock_timeout = 0")
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended('statements', 0))")
+    """Write and return the oldest pending statement, unless another writer is running."""
+    if not _try_lock_statements():
+        return None
     statement = Statement.objects.filter(written_at__isnull=True).order_by("created_at").first()
     if statement is None:
         return None
@@ -47,6 +45,16 @@ def write_next_statement() -> Statement | None:
     statement.written_at = timezone.now()
     statement.save()
     return statement
+
+
+def _try_lock_statements() -> bool:
+    """Admit one writer: each must see the lines of all others, or an amount is stated twice.
+
+    Waiting for the lock would occupy the Celery processes that deliver pushes.
+    """
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtextextended('statements', 0))")
+        return bool(cursor.fetchone()[0])
 
 
 class StatementFiles:

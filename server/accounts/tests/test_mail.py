@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPException
+from smtplib import SMTPException, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -76,15 +76,26 @@ def test_mail_is_sent_once_after_the_mail_server_recovers(db, mailoutbox):
     assert len(mailoutbox) == 1
 
 
-def test_failing_mail_does_not_block_later_mail(db):
-    first_user, second_user = UserFactory.create_batch(2)
-    queue_invitation(first_user)
-    queue_invitation(second_user)
+def test_refused_mail_does_not_block_other_mail(db):
+    for user in UserFactory.create_batch(2):
+        queue_invitation(user)
 
     with patch("accounts.mail.send_mail", side_effect=[SMTPException, 1]):
         send_pending_mail()
 
-    assert PendingMail.objects.get().email == first_user.email
+    assert PendingMail.objects.count() == 1
+
+
+@pytest.mark.parametrize("error", [TimeoutError, SMTPServerDisconnected])
+def test_run_ends_when_the_newest_mail_times_out(db, error):
+    users = UserFactory.create_batch(3)
+    for user in users:
+        queue_invitation(user)
+
+    with patch("accounts.mail.send_mail", side_effect=error) as send_mail:
+        send_pending_mail()
+
+    assert [call.kwargs["recipient_list"] for call in send_mail.mock_calls] == [[users[-1].email]]
 
 
 def test_mail_that_failed_for_a_day_is_discarded_and_logged(db, time_machine, caplog):

@@ -6,6 +6,7 @@ from unittest.mock import Mock
 
 import pytest
 from django.core.exceptions import ValidationError
+from django.db import connection, transaction
 
 from accounts.tests.factories import UserFactory
 from charging.dispatcher_actions import correct_job
@@ -13,6 +14,7 @@ from fleet.tests.factories import DriverFactory
 from jobs.audit import flag_job
 from jobs.dispatcher_actions import approve_job
 from reports.models import Statement, StatementLine
+from reports.statement_writer import write_next_statement
 from reports.statements import request_statement
 from reports.tasks import write_pending_statements
 from reports.tests.factories import StatementFactory
@@ -29,6 +31,13 @@ def write_statement(**fields):
     write_pending_statements()
     statement.refresh_from_db()
     return statement
+
+
+def correct_energy(job, energy_kwh):
+    job.refresh_from_db()
+    flag_job(job, "The driver disputes it.")
+    values = {"energy_kwh": Decimal(energy_kwh), "rate_per_kwh": job.rate_per_kwh}
+    correct_job(job.id, **values, actor=UserFactory(), reason="Unit log")
 
 
 def read_columns(file, *columns):
@@ -135,7 +144,7 @@ def test_job_that_syncs_late_is_in_the_next_statement(driver):
 def test_correction_is_in_the_next_statement_as_the_difference(driver, energy_kwh, difference):
     job = create_finished_job(driver, "7.2")
     write_statement()
-    correct_job(job.id, energy_kwh=Decimal(energy_kwh), actor=UserFactory(), reason="Unit log")
+    correct_energy(job, energy_kwh)
 
     statement = write_statement(start_date=NEXT_MONDAY)
 
@@ -146,7 +155,7 @@ def test_lines_of_a_job_add_up_to_its_earnings_after_several_corrections(driver)
     job = create_finished_job(driver, "7.2")
 
     for energy_kwh in ("10", "20", "20", "10", "12.5"):
-        correct_job(job.id, energy_kwh=Decimal(energy_kwh), actor=UserFactory(), reason="Unit log")
+        correct_energy(job, energy_kwh)
         write_statement()
 
     amounts = [str(line.amount) for line in job.statement_lines.order_by("id")]
@@ -219,3 +228,16 @@ def test_concurrent_runs_state_each_amount_once(driver):
     files = [statement.jobs_file for statement in Statement.objects.order_by("created_at")]
     assert [len(read_columns(file, "Payable")) for file in files] == [10, 0, 0]
     assert StatementLine.objects.count() == 10
+
+
+@pytest.mark.django_db(transaction=True)
+def test_second_run_does_not_wait_for_a_slow_writer():
+    def write_with_timeout():
+        connection.cursor().execute("SET statement_timeout = '10s'")
+        return write_next_statement()
+
+    StatementFactory.create_batch(2)
+
+    with transaction.atomic():
+        write_next_statement()
+        assert run_concurrently([write_with_timeout]) == [None]
