@@ -11,8 +11,14 @@ import { DriverApp } from "./support/DriverApp";
 import { SUPERUSER, productionTest as test } from "./support/productionFixtures";
 
 const DRIVER = { email: "maya@operator.example", password: randomUUID() };
+const TIME_ZONE = "America/New_York";
 const UNIT_SERIAL = "KV-0142";
 const PASSWORD_LINK_PATTERN = /https:\S+\/account\/set-password#[\w.-]+/;
+
+/** Returns YYYY-MM-DD, which is the Swedish date format. */
+function getLocalDate(timeZone: string): string {
+  return new Date().toLocaleDateString("sv-SE", { timeZone });
+}
 
 test("an operator goes from an empty database to a paid job through the admin", async ({
   context,
@@ -37,7 +43,7 @@ test("an operator goes from an empty database to a paid job through the admin", 
 
   await test.step("define a zone", async () => {
     await admin.clickLink("Add a zone");
-    await admin.fillFields({ Name: "Alderford", "Time zone": "America/New_York" });
+    await admin.fillFields({ Name: "Alderford", "Time zone": TIME_ZONE });
     await admin.page
       .getByLabel("Upload a GeoJSON file")
       .setInputFiles(path.join(ROOT_DIRECTORY, "e2e/support/zone.geojson"));
@@ -120,7 +126,7 @@ test("an operator goes from an empty database to a paid job through the admin", 
     const jobId = /job\/([\w-]+)/.exec(admin.page.url())![1];
     await admin.openSection("Pay statements");
     await admin.clickLink("Request statement");
-    await admin.fillFields({ "Last day": new Date().toISOString().slice(0, 10) });
+    await admin.fillFields({ "Last day": getLocalDate(TIME_ZONE) });
     await admin.submitForm("Request statement");
 
     const [, ...rows] = (await admin.downloadFile(/^Per job/)).trim().split("\r\n");
@@ -129,7 +135,7 @@ test("an operator goes from an empty database to a paid job through the admin", 
     expect(rows[0]).toContain(`"Maya Chen","${DRIVER.email}"`);
     expect(rows[0]).toContain(jobId);
     expect(rows[0]).toContain('"completed","this","USD",18.370,0.4500,8.27');
-    expect(rows[0]).toContain('"America/New_York"');
+    expect(rows[0]).toContain(`"${TIME_ZONE}"`);
   });
 
   expect(uncaughtErrors).toEqual([]);

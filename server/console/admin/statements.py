@@ -1,9 +1,10 @@
 from datetime import timedelta
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from django.conf import settings
 from django.contrib import admin
-from django.db.models import Count, F, Sum
+from django.db.models import Count, F, Q, Sum
 from django.http import HttpRequest
 from django.urls import URLPattern, path
 from django.utils import timezone
@@ -35,8 +36,9 @@ class StatementAdmin(ConsoleAdmin[Statement]):
         (
             "Period",
             {
-                "description": "A statement is final, and each amount is stated once. A job that "
-                "syncs, is approved or is corrected later appears in the next statement.",
+                "description": "A statement is final, and each amount is stated once. It also "
+                "pays earlier jobs that no statement has paid. A job that syncs, is approved or is "
+                "corrected later appears in the next statement.",
                 "fields": (("start_date", "end_date"), "time_zone"),
             },
         ),
@@ -51,13 +53,14 @@ class StatementAdmin(ConsoleAdmin[Statement]):
 
     def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
         """Propose last week, in the time zone of the latest statement or else of a zone."""
-        today = timezone.localdate()
-        last_sunday = today - timedelta(days=today.isoweekday())
         source = Statement.objects.first() or Zone.objects.order_by("name").first()
+        time_zone = source.time_zone if source else settings.TIME_ZONE
+        today = timezone.localdate(timezone=ZoneInfo(time_zone))
+        last_sunday = today - timedelta(days=today.isoweekday())
         return {
             "start_date": last_sunday - timedelta(days=6),
             "end_date": last_sunday,
-            "time_zone": source.time_zone if source else settings.TIME_ZONE,
+            "time_zone": time_zone,
         }
 
     def save_model(self, request: HttpRequest, obj: Statement, form: Any, change: bool) -> None:
@@ -65,13 +68,14 @@ class StatementAdmin(ConsoleAdmin[Statement]):
 
     def get_record_context(self, record: Statement) -> dict[str, Any]:
         sums = {"total": Sum("amount"), "job_count": Count("id")}
-        totals = record.lines.values("currency").annotate(**sums).order_by("currency")
+        carried_amount = Sum("amount", filter=Q(job__ended_at__lt=record.period.start))
+        totals = record.lines.values("currency").annotate(**sums, carried_amount=carried_amount)
         driver_lines = record.lines.values(
             "currency", driver_id=F("job__driver"), name=F("job__driver__display_name")
         )
         return {
             "title": format_period(record),
-            "totals": totals,
+            "totals": totals.order_by("currency"),
             "driver_totals": driver_lines.annotate(**sums).order_by("name")[:MAX_DRIVER_COUNT],
             "max_driver_count": MAX_DRIVER_COUNT,
         }

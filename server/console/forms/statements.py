@@ -1,4 +1,7 @@
+from zoneinfo import ZoneInfo
+
 from django import forms
+from django.utils import timezone
 
 from console.forms.base import TimeZoneField
 from reports.models import Statement
@@ -13,3 +16,9 @@ class StatementForm(forms.ModelForm[Statement]):
         model = Statement
         fields = ("start_date", "end_date", "time_zone")
         widgets = {"start_date": DATE_INPUT, "end_date": DATE_INPUT}
+
+    def clean(self) -> None:
+        super().clean()
+        end_date, time_zone = self.cleaned_data.get("end_date"), self.cleaned_data.get("time_zone")
+        if end_date and time_zone and end_date > timezone.localdate(timezone=ZoneInfo(time_zone)):
+            self.add_error("end_date", "The last day is in the future.")

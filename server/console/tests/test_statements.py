@@ -1,7 +1,6 @@
 from datetime import date
 
 import pytest
-import time_machine
 
 from console.links import get_record_url
 from console.tests.helpers import get_text, submit_form
@@ -14,6 +13,11 @@ ADD_URL = "/admin/reports/statement/add/"
 PERIOD_VALUES = {"start_date": "2026-10-12", "end_date": "2026-10-18", "time_zone": "UTC"}
 
 
+@pytest.fixture(autouse=True)
+def set_current_time(time_machine):
+    time_machine.move_to("2026-10-21T12:00Z")
+
+
 @pytest.fixture
 def statement(driver):
     create_finished_job(driver, "18.37")
@@ -22,20 +26,28 @@ def statement(driver):
     return Statement.objects.get()
 
 
+def get_initial_values(client):
+    return client.get(ADD_URL).context["adminform"].form.initial
+
+
 def download_file(client, statement, kind):
     return client.get(f"/admin/reports/statement/{statement.id}/{kind}.csv", follow=True)
 
 
 @pytest.mark.usefixtures("driver")
 def test_form_proposes_last_week_in_the_time_zone_of_the_zone(dispatcher_client):
-    with time_machine.travel("2026-10-21T12:00Z"):
-        initial_values = dispatcher_client.get(ADD_URL).context["adminform"].form.initial
-
-    assert initial_values == {
+    assert get_initial_values(dispatcher_client) == {
         "start_date": date(2026, 10, 12),
         "end_date": date(2026, 10, 18),
         "time_zone": "America/New_York",
     }
+
+
+@pytest.mark.usefixtures("driver")
+def test_form_proposes_no_week_that_is_still_running_in_the_zone(dispatcher_client, time_machine):
+    time_machine.move_to("2026-10-25T22:00-04:00")
+
+    assert get_initial_values(dispatcher_client)["end_date"] == date(2026, 10, 18)
 
 
 def test_requested_statement_refreshes_until_it_is_written(dispatcher_client, dispatcher):
@@ -49,7 +61,8 @@ def test_requested_statement_refreshes_until_it_is_written(dispatcher_client, di
     ("values", "message"),
     [
         ({"end_date": "2026-10-11"}, "The last day is before the first day."),
-        ({"end_date": "2028-01-01"}, "at most 366 days"),
+        ({"start_date": "2025-01-01"}, "at most 366 days"),
+        ({"end_date": "2026-10-22"}, "The last day is in the future."),
         ({"start_date": "9999-12-31", "end_date": "9999-12-31"}, "2199"),
         ({"time_zone": "Mars/Olympus"}, "Select a valid choice"),
     ],
@@ -66,6 +79,17 @@ def test_page_shows_the_totals(dispatcher_client, statement, driver):
 
     assert "Payable 8.27 USD 1 job" in text
     assert f"{driver} 1 job 8.27 USD" in text
+
+
+def test_page_names_the_amount_from_earlier_periods(dispatcher_client, driver):
+    create_finished_job(driver, "10", "2026-10-11T12:00Z")
+    create_finished_job(driver, "20")
+    statement = StatementFactory()
+    write_pending_statements()
+
+    text = get_text(dispatcher_client.get(get_record_url(statement)))
+
+    assert "Payable 13.50 USD 2 jobs · includes 4.50 USD from earlier periods" in text
 
 
 @pytest.mark.parametrize("kind", ["jobs", "drivers", "flagged"])

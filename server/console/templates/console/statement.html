@@ -11,7 +11,13 @@
       <div class="stack">
         <div class="hero {{ totals|yesno:',idle' }}">
           {% for row in totals %}
-            <p><span class="overline">Payable</span><b>{{ row.total|format_money:row.currency }}</b><small>{{ row.job_count }} job{{ row.job_count|pluralize }}</small></p>
+            <p>
+              <span class="overline">Payable</span><b>{{ row.total|format_money:row.currency }}</b>
+              <small>
+                {{ row.job_count }} job{{ row.job_count|pluralize }}
+                {% if row.carried_amount %}· includes {{ row.carried_amount|format_money:row.currency }} from earlier periods{% endif %}
+              </small>
+            </p>
           {% empty %}
             <p><span class="overline">Payable</span><b>Nothing</b><small>Every job up to the last day is already stated or held for review</small></p>
           {% endfor %}
