@@ -1,12 +1,10 @@
 from collections.abc import Callable
 
+from django.conf import settings
 from django.http import HttpRequest, HttpResponse, QueryDict
 
 from common.error_handlers import render_error
 from common.errors import BadRequestError, RequestTooLargeError
-
-# Django itself puts no limit on an uploaded file.
-MAX_REQUEST_BYTES = 10_000_000
 
 
 class RequestValidationMiddleware:
@@ -19,8 +17,10 @@ class RequestValidationMiddleware:
         # Django accepts any codec name as a charset, including ones that cannot decode text.
         request.encoding = "utf-8"
         content_length = str(request.META.get("CONTENT_LENGTH", ""))
-        if content_length.isdecimal() and float(content_length) > MAX_REQUEST_BYTES:
-            return render_error(request, RequestTooLargeError(MAX_REQUEST_BYTES))
+        # Django itself exempts uploaded files from this limit.
+        max_bytes = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+        if content_length.isdecimal() and float(content_length) > max_bytes:
+            return render_error(request, RequestTooLargeError(max_bytes))
         if _has_null_character(request):
             error = BadRequestError("invalid_request", "The request contains a NUL character.")
             return render_error(request, error)

@@ -3,7 +3,6 @@ from unittest.mock import patch
 import pytest
 from django.db import OperationalError
 
-from common.middleware import MAX_REQUEST_BYTES
 from common.parsers import MAX_BODY_BYTES
 
 MALFORMED_BODIES = {
@@ -80,8 +79,8 @@ def test_charset_that_is_not_a_text_encoding_is_ignored(api_client):
     assert get_error(response) == (401, "not_authenticated")
 
 
-def test_oversized_admin_form(client):
-    response = client.post("/admin/login/", {"next": "a" * MAX_REQUEST_BYTES})
+def test_oversized_admin_form(client, settings):
+    response = client.post("/admin/login/", {"next": "a" * settings.DATA_UPLOAD_MAX_MEMORY_SIZE})
 
     assert get_error(response) == (413, "request_too_large")
 

@@ -115,3 +115,12 @@ def test_preview_draws_the_streets_of_the_road_data(dispatcher_client):
 
 def test_preview_shows_the_validation_error(dispatcher_client):
     assert "This is not valid JSON" in get_text(request_preview(dispatcher_client, geojson="{"))
+
+
+def test_oversized_paste_names_the_limit_and_keeps_the_form(dispatcher_client):
+    geojson = json.dumps(POLYGON).ljust(2 * MAX_GEOJSON_BYTES)
+
+    response = submit_form(dispatcher_client, ADD_URL, **ZONE_VALUES, geojson=geojson)
+
+    assert get_form_errors(response) == {"geojson": ["The GeoJSON is larger than 2 MB."]}
+    assert 'value="Harbour"' in response.text
