@@ -4,7 +4,7 @@ from typing import Any
 from django import forms
 
 from accounts.models import User
-from console.forms.base import CompactDecimalField
+from console.forms.base import CompactDecimalField, RateField
 from console.services import can_change_email
 from fleet.models import Driver, Unit, Zone
 
@@ -18,13 +18,7 @@ class DriverForm(forms.ModelForm[Driver]):
     zone = forms.ModelChoiceField(
         Zone.objects.defer("polygon").order_by("name"), empty_label="Choose a zone"
     )
-    rate_per_kwh = CompactDecimalField(
-        label="Rate per kWh",
-        min_value=0,
-        max_digits=10,
-        decimal_places=4,
-        help_text="In the zone’s currency. A change applies to new offers.",
-    )
+    rate_per_kwh = RateField("In the zone’s currency. A change applies to new offers.")
 
     class Meta:
         model = Driver
@@ -34,6 +28,10 @@ class DriverForm(forms.ModelForm[Driver]):
         super().__init__(*args, **kwargs)
         if self.instance._state.adding:
             return
+        # Makes `changed_data` relative to the displayed values, so that a form that was open
+        # during another dispatcher's edit does not revert it.
+        for field in self.fields.values():
+            field.show_hidden_initial = True
         user = self.instance.user
         self.initial["email"] = user.email
         if not can_change_email(user):

@@ -7,7 +7,7 @@ from django.utils.html import strip_tags
 
 from accounts.tests.factories import UserFactory
 
-HIDDEN_INPUT_PATTERN = re.compile(r'<input type="hidden" name="(\w+)" value="([^"]*)"')
+HIDDEN_INPUT_PATTERN = re.compile(r'<input type="hidden" name="([\w-]+)" value="([^"]*)"')
 
 
 def create_dispatcher(**fields):

@@ -7,7 +7,7 @@ from accounts.models import PendingMail
 from accounts.password_links import create_password_link, find_link_user
 from console.forms.fleet import DriverForm
 from console.links import get_record_url
-from console.tests.helpers import get_form_errors, get_text, submit_form
+from console.tests.helpers import get_form_errors, get_hidden_values, get_text, submit_form
 from fleet.models import Driver
 from fleet.tests.factories import DriverFactory, UnitFactory, ZoneFactory
 from jobs.models import Job
@@ -54,6 +54,17 @@ def test_saving_keeps_the_columns_that_the_app_changes_meanwhile(dispatcher_clie
         submit_driver(dispatcher_client, get_record_url(driver))
 
     assert Driver.objects.get(**app_values).rate_per_kwh == Decimal("0.5")
+
+
+def test_stale_form_keeps_the_rate_that_another_dispatcher_set(dispatcher_client, driver):
+    url = get_record_url(driver)
+    values = {"display_name": "Sam", "zone": driver.zone_id, "rate_per_kwh": driver.rate_per_kwh}
+    values |= get_hidden_values(dispatcher_client, url)
+    Driver.objects.update(rate_per_kwh=2)
+
+    dispatcher_client.post(url, values)
+
+    assert Driver.objects.values_list("display_name", "rate_per_kwh").get() == ("Sam", 2)
 
 
 def test_corrected_address_gets_a_new_invitation(dispatcher_client):

@@ -19,7 +19,7 @@
       <h2>Latest jobs</h2>
       {% for job in latest_jobs %}
         <a class="row" href="{{ job|get_record_url }}">
-          <p><strong>{{ job }}</strong> <small>{{ job.accepted_at|format_time }} · {{ job.earnings|format_money:job.currency }}</small></p>
+          <p><strong>{{ job }}</strong> <small>{{ job.accepted_at|format_time }}{% if job.energy_kwh %} · {{ job.earnings|format_money:job.currency }}{% endif %}</small></p>
           <span>{{ job|render_job_status }}</span>
         </a>
       {% empty %}
