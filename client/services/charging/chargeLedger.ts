@@ -88,7 +88,7 @@ export class ChargeLedger {
     this.entries = [...this.entries, entry];
     this.changes.emit();
     try {
-      await this.document.writeValue(this.entries);
+      await this.saveEntries();
       return entry;
     } catch (error) {
       this.dropEntry(entry);
@@ -99,14 +99,18 @@ export class ChargeLedger {
   /** Changes `entry` in place. A lost write only repeats idempotent steps, so nothing waits for it. */
   updateEntry(entry: LedgerEntry, changes: Partial<LedgerEntry>): void {
     Object.assign(entry, changes);
-    runInBackground("Storing the charge ledger", this.document.writeValue(this.entries));
+    runInBackground("Storing the charge ledger", this.saveEntries());
     this.changes.emit();
   }
 
   async removeEntry(entry: LedgerEntry): Promise<void> {
     await this.getLog(entry).removeStoredSamples();
     this.dropEntry(entry);
-    await this.document.writeValue(this.entries);
+    await this.saveEntries();
+  }
+
+  saveEntries(): Promise<void> {
+    return this.document.writeValue(this.entries);
   }
 
   private dropEntry(entry: LedgerEntry): void {

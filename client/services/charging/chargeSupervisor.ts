@@ -148,6 +148,8 @@ export class ChargeSupervisor {
 
   private async reconcileEntry(entry: LedgerEntry, client: UnitClient): Promise<void> {
     if (entry.stage === "stored") {
+      // An entry that is still stored as running would get a second, unsigned end after a restart.
+      await this.ledger.saveEntries();
       await client.acknowledgeRecord(entry.jobId);
       return this.ledger.removeEntry(entry);
     }

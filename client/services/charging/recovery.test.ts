@@ -175,6 +175,26 @@ describe("a restart", () => {
     expect(app.getActiveJob().session).toMatchObject({ endReason: "fault", isSigned: false });
   });
 
+  test("sends no second end for a session whose last ledger writes failed", async () => {
+    jest.spyOn(console, "warn").mockImplementation(() => {});
+    await app.startCharge();
+    await app.clock.advanceTime(8000);
+    const { storage } = app.device;
+    const setItem = storage.setItem.bind(storage);
+    storage.setItem = (key, value) =>
+      key.endsWith("/charges") ? Promise.reject(new Error("Disk full")) : setItem(key, value);
+    await app.services.charging.stopCharge();
+    await app.completeJob();
+    storage.setItem = setItem;
+
+    await restartAfter(1000);
+    await app.clock.advanceTime(1000);
+
+    const ends = app.faults.getRequests("POST /sessions/:id/end");
+    expect(ends.filter(({ body }) => !body.meterSignature)).toEqual([]);
+    expectServerToMatchMeter();
+  });
+
   test("recovers the session from the job if the ledger is corrupt", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     const { values } = app.device.storage;
