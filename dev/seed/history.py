@@ -2,10 +2,12 @@
 
 import json
 import random
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from decimal import Decimal
 from pathlib import Path
+from zoneinfo import ZoneInfo
 
+import shapely
 from django.utils import timezone
 
 from charging.earnings import calculate_earnings
@@ -17,6 +19,8 @@ from jobs.models import CancelReason, Job, JobStatus, StatusEvent
 
 VEHICLES = json.loads((Path(__file__).parent.parent / "vehicles.json").read_text())
 DAY_COUNT = 24
+SHIFT_START = time(8)
+# Longer than any seeded job.
 JOB_INTERVAL = timedelta(minutes=95)
 CANCELLED_JOB_PERIOD = 9
 FAILED_JOB_PERIOD = 14
@@ -24,14 +28,9 @@ FAILED_JOB_PERIOD = 14
 
 def seed_history(driver: Driver) -> None:
     generator = random.Random(1)
-    now = timezone.now()
-    offer_times = [
-        now - timedelta(days=days_ago, minutes=generator.randint(0, 15)) - slot * JOB_INTERVAL
-        for days_ago in range(DAY_COUNT)
-        if days_ago % 7 != 5
-        for slot in range(1, generator.randint(4, 7))
-    ]
-    for index, offered_at in reversed(list(enumerate(offer_times, start=4))):
+    now = timezone.localtime(timezone=ZoneInfo(driver.zone.time_zone))
+    newest_first = sorted(create_offer_times(now, generator), reverse=True)
+    for index, offered_at in reversed(list(enumerate(newest_first, start=4))):
         if index % CANCELLED_JOB_PERIOD == 0:
             status = JobStatus.CANCELLED
         elif index % FAILED_JOB_PERIOD == 0:
@@ -39,6 +38,19 @@ def seed_history(driver: Driver) -> None:
         else:
             status = JobStatus.COMPLETED
         seed_job(driver, status, offered_at, generator)
+
+
+def create_offer_times(now: datetime, generator: random.Random) -> list[datetime]:
+    """Return times within day shifts in the time zone of `now`, for jobs that end before `now`."""
+    offer_times = [
+        datetime.combine(now - timedelta(days=days_ago), SHIFT_START, now.tzinfo)
+        + job_index * JOB_INTERVAL
+        + timedelta(minutes=generator.randint(0, 15))
+        for days_ago in range(DAY_COUNT)
+        if days_ago % 7 != 5
+        for job_index in range(generator.randint(3, 6))
+    ]
+    return [offered_at for offered_at in offer_times if offered_at + JOB_INTERVAL <= now]
 
 
 def seed_job(
@@ -49,6 +61,7 @@ def seed_job(
     delivered_share = {JobStatus.COMPLETED: "1", JobStatus.FAILED: "0.36"}.get(status, "0")
     energy_kwh = target_kwh * Decimal(delivered_share)
     times = create_timeline(status, offered_at, energy_kwh, generator)
+    zone_center = shapely.centroid(driver.zone.geometry)
     job = Job.objects.create(
         customer_ref=f"customer-{generator.randint(1000, 9999)}",
         zone=driver.zone,
@@ -59,8 +72,8 @@ def seed_job(
         vehicle_color=vehicle["vehicleColor"],
         plate_suffix=vehicle["plateSuffix"],
         parking_note=vehicle["parkingNote"],
-        lat=driver.zone.geometry.centroid.y + generator.uniform(-0.01, 0.01),
-        lng=driver.zone.geometry.centroid.x + generator.uniform(-0.01, 0.01),
+        lat=zone_center.y + generator.uniform(-0.01, 0.01),
+        lng=zone_center.x + generator.uniform(-0.01, 0.01),
         target_kwh=target_kwh,
         status=status,
         last_event_status=status,
