@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import accounts from "../accounts.json";
 import type { Conditions } from "../world/conditions";
 import type { World } from "../world/World";
-import { Chip, PanelText, Section } from "./controls";
+import { Chip, PanelAlert, Section } from "./controls";
 import { CustomerNotifications } from "./CustomerNotifications";
 
 type SwitchName = {
@@ -70,55 +70,57 @@ export function DevPanel({ world, receiverUrl }: DevPanelProps): ReactElement {
   }
 
   return (
-    <ScrollView aria-label="Dev controls" contentContainerStyle={styles.content}>
-      <Section title="Fill in a test login">
-        {Object.entries(accounts.drivers).map(([key, { email, password }]) =>
-          renderAction(key, () => world.services.stores.signInForm.setState({ email, password })),
-        )}
-      </Section>
-      <Section title="Simulation">
-        {renderSwitch("Automatic", "isAutomatic")}
-        {renderChoice("Paused", "speed", "paused")}
-        {renderChoice("1×", "speed", "real")}
-        {renderChoice("Fast", "speed", "fast")}
-        {renderChoice("Fastest", "speed", "fastest")}
-      </Section>
-      <Section title="Customer">
-        {renderAction("Create a request", () => world.requestCharge())}
-        {renderAction("Withdraw the request", () => world.cancelRequest())}
-      </Section>
-      <Section title="Move the van">
-        {renderAction("To the car", () => world.moveVanToCar())}
-        {renderAction("Off the route", () => moveVanBy(OFF_ROUTE_DEGREES))}
-        {renderAction("Out of the zone", () => moveVanBy(1))}
-        {renderAction("To the zone's centre", () => world.moveVan(world.getZoneCenter()))}
-      </Section>
-      <Section title="Unit">
-        {renderAction("Plug cable", () => world.plugCable())}
-        {renderAction("Unplug", () => world.getPairedUnit().unplugCable())}
-        {renderAction("Overheat", () => world.getPairedUnit().setFault("overheated"))}
-        {renderAction("Clear fault", () => world.getPairedUnit().setFault(null))}
-        {renderAction("Drain to 8%", () => world.getPairedUnit().setSoc(8))}
-        {renderAction("Refill", () => world.getPairedUnit().setSoc(100))}
-        {renderSwitch("In range", "isUnitInRange")}
-      </Section>
-      <Section title="Phone">
-        {renderSwitch("Airplane mode", "isAirplaneMode")}
-        {renderSwitch("Bluetooth on", "isBluetoothOn")}
-        {renderChoice("Good GPS", "gps", "good")}
-        {renderChoice("Weak GPS", "gps", "weak")}
-        {renderChoice("No GPS", "gps", "none")}
-      </Section>
-      <Section title="Granted permissions">
-        {renderSwitch("Bluetooth", "isBluetoothAllowed")}
-        {renderSwitch("Notifications", "areNotificationsAllowed")}
-        {renderChoice("Precise location", "locationPermission", "granted")}
-        {renderChoice("Approximate", "locationPermission", "approximate")}
-        {renderChoice("No location", "locationPermission", "denied")}
-      </Section>
-      {message !== "" && <PanelText>⚠ {message}</PanelText>}
-      <CustomerNotifications receiverUrl={receiverUrl} />
-    </ScrollView>
+    <>
+      <ScrollView aria-label="Dev controls" contentContainerStyle={styles.content}>
+        <Section title="Fill in a test login">
+          {Object.entries(accounts.drivers).map(([key, { email, password }]) =>
+            renderAction(key, () => world.services.stores.signInForm.setState({ email, password })),
+          )}
+        </Section>
+        <Section title="Simulation">
+          {renderSwitch("Automatic", "isAutomatic")}
+          {renderChoice("Paused", "speed", "paused")}
+          {renderChoice("1×", "speed", "real")}
+          {renderChoice("Fast", "speed", "fast")}
+          {renderChoice("Fastest", "speed", "fastest")}
+        </Section>
+        <Section title="Customer">
+          {renderAction("Create a request", () => world.requestCharge())}
+          {renderAction("Withdraw the request", () => world.cancelRequest())}
+        </Section>
+        <Section title="Move the van">
+          {renderAction("To the car", () => world.moveVanToCar())}
+          {renderAction("Off the route", () => moveVanBy(OFF_ROUTE_DEGREES))}
+          {renderAction("Out of the zone", () => moveVanBy(1))}
+          {renderAction("To the zone's centre", () => world.moveVan(world.getZoneCenter()))}
+        </Section>
+        <Section title="Unit">
+          {renderAction("Plug cable", () => world.plugCable())}
+          {renderAction("Unplug", () => world.getPairedUnit().unplugCable())}
+          {renderAction("Overheat", () => world.getPairedUnit().setFault("overheated"))}
+          {renderAction("Clear fault", () => world.getPairedUnit().setFault(null))}
+          {renderAction("Drain to 8%", () => world.getPairedUnit().setSoc(8))}
+          {renderAction("Refill", () => world.getPairedUnit().setSoc(100))}
+          {renderSwitch("In range", "isUnitInRange")}
+        </Section>
+        <Section title="Phone">
+          {renderSwitch("Airplane mode", "isAirplaneMode")}
+          {renderSwitch("Bluetooth on", "isBluetoothOn")}
+          {renderChoice("Good GPS", "gps", "good")}
+          {renderChoice("Weak GPS", "gps", "weak")}
+          {renderChoice("No GPS", "gps", "none")}
+        </Section>
+        <Section title="Granted permissions">
+          {renderSwitch("Bluetooth", "isBluetoothAllowed")}
+          {renderSwitch("Notifications", "areNotificationsAllowed")}
+          {renderChoice("Precise location", "locationPermission", "granted")}
+          {renderChoice("Approximate", "locationPermission", "approximate")}
+          {renderChoice("No location", "locationPermission", "denied")}
+        </Section>
+        <CustomerNotifications receiverUrl={receiverUrl} />
+      </ScrollView>
+      {message !== "" && <PanelAlert message={message} onDismiss={() => setMessage("")} />}
+    </>
   );
 }
 

@@ -48,6 +48,20 @@ export function PanelText({ children }: { children: ReactNode }): ReactElement {
   return <Text style={[styles.text, styles.line]}>{children}</Text>;
 }
 
+interface PanelAlertProps {
+  message: string;
+  onDismiss(): void;
+}
+
+export function PanelAlert({ message, onDismiss }: PanelAlertProps): ReactElement {
+  return (
+    <View role="alert" style={styles.alert}>
+      <Text style={[styles.text, styles.alertText]}>⚠ {message}</Text>
+      <Chip label="Dismiss" onPress={onDismiss} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   section: { gap: 5 },
   title: { color: panelColors.muted, fontSize: 11, fontWeight: "700", textTransform: "uppercase" },
@@ -62,5 +76,15 @@ const styles = StyleSheet.create({
   pressedChip: { opacity: 0.6 },
   text: { color: panelColors.text, fontSize: 13 },
   selectedText: { color: panelColors.background },
+  alert: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: panelColors.chip,
+  },
+  alertText: { flex: 1 },
   line: { width: "100%" },
 });
