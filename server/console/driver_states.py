@@ -26,7 +26,7 @@ def annotate_driver_states(drivers: QuerySet[Driver]) -> QuerySet[Driver]:
 
 
 def is_unit_low(unit: Unit) -> bool:
-    return unit.last_soc is not None and unit.last_soc < UNIT_RESERVE_SOC
+    return unit.last_soc is not None and unit.last_soc <= UNIT_RESERVE_SOC
 
 
 def get_driver_state(driver: Driver) -> tuple[str, str]:

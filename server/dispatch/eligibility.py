@@ -34,7 +34,7 @@ class AvailableDriver(NamedTuple):
 def filter_free_drivers(zone: Zone, now: datetime) -> QuerySet[Driver]:
     """Apply every condition for receiving an offer except the driver's position."""
     return Driver.objects.filter(
-        Q(unit__last_soc__isnull=True) | Q(unit__last_soc__gte=UNIT_RESERVE_SOC),
+        Q(unit__last_soc__isnull=True) | Q(unit__last_soc__gt=UNIT_RESERVE_SOC),
         ~Exists(Job.objects.filter(driver=OuterRef("pk"), status__in=ACTIVE_STATUSES)),
         ~Exists(Offer.objects.filter(driver=OuterRef("pk"), response=OfferResponse.PENDING)),
         zone=zone,

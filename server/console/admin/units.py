@@ -14,7 +14,7 @@ class UnitStatusFilter(TabFilter):
     conditions_by_label = {
         "Paired": Q(driver__isnull=False),
         "Not paired": Q(driver__isnull=True),
-        "Low charge": Q(last_soc__lt=UNIT_RESERVE_SOC),
+        "Low charge": Q(last_soc__lte=UNIT_RESERVE_SOC),
     }
 
 

@@ -46,7 +46,7 @@ def test_driver_on_shift_has_unit_charge_and_last_contact(dispatcher_client):
     ("fields", "expected_state"),
     [
         ({}, "Available"),
-        ({"unit__last_soc": 9}, "Unit low"),
+        ({"unit__last_soc": 10}, "Unit low"),
         ({"last_lat": 40}, "Outside zone"),
         ({"last_seen_at": None}, "No location"),
     ],

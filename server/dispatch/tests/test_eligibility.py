@@ -23,7 +23,7 @@ def dispatch_new_job():
     return get_offered_drivers(job)
 
 
-@pytest.mark.parametrize("fields", [{}, {"unit__last_soc": 10}, {"unit__last_soc": None}], ids=str)
+@pytest.mark.parametrize("fields", [{}, {"unit__last_soc": 11}, {"unit__last_soc": None}], ids=str)
 def test_available_driver_gets_the_offer(fields):
     driver = DriverFactory(**fields)
 
@@ -37,6 +37,7 @@ def test_available_driver_gets_the_offer(fields):
         {"status": "suspended"},
         {"unit": None},
         {"unit__last_soc": 9},
+        {"unit__last_soc": 10},
         {"last_lat": 39.5},
         {"last_lat": None, "last_lng": None},
         {"last_seen_at": None},
@@ -46,7 +47,7 @@ def test_available_driver_gets_the_offer(fields):
 )
 def test_unavailable_driver_is_passed_over(fields):
     DriverFactory(**fields)
-    distant_driver = create_driver_at(9000, unit__last_soc=10)
+    distant_driver = create_driver_at(9000, unit__last_soc=11)
 
     assert dispatch_new_job() == {distant_driver}
 
