@@ -4,6 +4,7 @@ export interface AvailabilityConditions {
   isOnShift: boolean;
   pendingSignOutReason: "expired" | "not_registered" | null;
   hasJob: boolean;
+  hasRejectedCharge: boolean;
   connectionStatus: "connecting" | "online" | "offline";
   hasUnit: boolean;
   isUnitLow: boolean;
@@ -16,6 +17,7 @@ export type OfferBlocker =
   | "suspended"
   | "signInExpired"
   | "offline"
+  | "chargeRejected"
   | "noUnit"
   | "locationDenied"
   | "locationApproximate"
@@ -47,6 +49,7 @@ function getBlockers(conditions: AvailabilityConditions): OfferBlocker[] {
   const blockers: OfferBlocker[] = [];
   const locationBlocker = LOCATION_BLOCKERS[conditions.locationPermission];
   if (conditions.connectionStatus === "offline") blockers.push("offline");
+  if (conditions.hasRejectedCharge) blockers.push("chargeRejected");
   if (!conditions.hasUnit) blockers.push("noUnit");
   if (locationBlocker) blockers.push(locationBlocker);
   if (conditions.hasUnit && conditions.isUnitLow) blockers.push("unitLow");

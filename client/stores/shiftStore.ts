@@ -11,6 +11,8 @@ export interface ShiftState {
   blocker: ShiftBlocker | null;
   /** Why the last start or end attempt failed. */
   error: ApiError | null;
+  /** The server rejected a session end and still counts its job as active, so it sends no offers. */
+  hasRejectedCharge: boolean;
 }
 
 export type ShiftStore = StoreApi<ShiftState>;
@@ -21,5 +23,6 @@ export function createShiftStore(): ShiftStore {
     isChanging: false,
     blocker: null,
     error: null,
+    hasRejectedCharge: false,
   }));
 }

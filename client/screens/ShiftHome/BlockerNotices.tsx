@@ -22,7 +22,7 @@ const NO_FIX_NOTICE_DELAY_MS = 5000;
 /** One notice, with its fix, for each reason that offers cannot arrive. */
 export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
   const navigation = useNavigation();
-  const { device, permissions, realtime, stores, unit } = useServices();
+  const { device, outbox, permissions, realtime, stores, unit } = useServices();
   const { formatPercent } = useFormatter();
   const { blockers } = useAvailability();
   const hasRequestedShift = useAppStore(
@@ -42,6 +42,12 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
 
   function fixLocation(): Promise<unknown> {
     return permissions.fixPermission("location");
+  }
+
+  async function retryCharges(): Promise<void> {
+    for (const { id, kind } of stores.outbox.getState().entries) {
+      if (kind === "sessionEnd") await outbox.retryEntry(id);
+    }
   }
 
   async function openDirections(): Promise<void> {
@@ -73,6 +79,13 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
       title: "No connection",
       message: "Your work is saved on your phone and syncs when you're back online.",
       action: createAction("Reconnect", () => realtime.reconnect()),
+    },
+    chargeRejected: {
+      tone: "danger",
+      icon: "upload-cloud",
+      title: "Your last charge didn't sync",
+      message: "Its meter reading is safe. If a retry doesn't help, ask dispatch to close the job.",
+      action: createAction("Retry sync", retryCharges),
     },
     noUnit: {
       icon: "bluetooth",
@@ -131,7 +144,9 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
             <Notice key={blocker} {...notices[blocker]} />
           ),
         )}
-      {blockers.includes("suspended") && <CallDispatchButton variant="tinted" icon="phone" />}
+      {(blockers.includes("suspended") || blockers.includes("chargeRejected")) && (
+        <CallDispatchButton variant="tinted" icon="phone" />
+      )}
       <ErrorNotice message={fix.errorMessage} />
     </>
   );

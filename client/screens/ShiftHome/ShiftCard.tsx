@@ -27,6 +27,7 @@ const STATUS_LABELS: Record<AvailabilityStatus, string> = {
   offline: "Offline – not receiving jobs",
   suspended: "No requests: account suspended",
   signInExpired: "No requests: sign-in expired",
+  chargeRejected: "No requests: a charge didn't sync",
   noUnit: "No requests: no unit paired",
   locationDenied: "No requests: location not allowed",
   locationApproximate: "No requests: location not precise",

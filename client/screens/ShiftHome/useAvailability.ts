@@ -8,6 +8,7 @@ export function useAvailability(): Availability {
     isOnShift: useAppStore("shift", (state) => state.isOnShift),
     pendingSignOutReason: useAppStore("auth", (state) => state.pendingSignOutReason),
     hasJob: useAppStore("job", (state) => isJobInProgress(state.job)),
+    hasRejectedCharge: useAppStore("shift", (state) => state.hasRejectedCharge),
     connectionStatus: useAppStore("connection", (state) => state.status),
     hasUnit: useAppStore("auth", (state) => Boolean(state.driver?.unit)),
     isUnitLow: useUnitBattery().isLow,

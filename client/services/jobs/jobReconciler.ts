@@ -22,17 +22,21 @@ interface Dependencies {
   deadlines: Scheduler;
   outbox: OutboxService;
   records: JobRecords;
-  stores: Pick<Stores, "job" | "outbox">;
+  stores: Pick<Stores, "job" | "outbox" | "shift">;
+}
+
+/** Only a retry of the rejected session end, or the dispatcher, can close such a job on the server. */
+function hasRejectedCharge(record: JobRecord | null, serverJob: Job): boolean {
+  const entries = record?.entries ?? [];
+  return (
+    hasOpenSession(serverJob) &&
+    entries.some((entry) => entry.kind === "sessionEnd" && !isPendingEntry(entry))
+  );
 }
 
 /** Whether the driver has to act on a job that is active on the server and not on the phone. */
 function needsDriverAction(record: JobRecord | null, serverJob: Job): boolean {
-  if (!record) return true;
-  if (record.entries.some(isPendingEntry)) return false;
-  // Only a retry of the rejected session end can close the server's session.
-  return !(
-    hasOpenSession(serverJob) && record.entries.some((entry) => entry.kind === "sessionEnd")
-  );
+  return !record?.entries.some(isPendingEntry) && !hasRejectedCharge(record, serverJob);
 }
 
 /** Makes the phone and the server agree on which job is active. */
@@ -88,6 +92,10 @@ export class JobReconciler {
     const revision = records.getRevision();
     const { job: serverJob, unitToken } = await api.getActiveJob();
     const localJob = stores.job.getState().job;
+    stores.shift.setState({
+      hasRejectedCharge:
+        serverJob !== null && hasRejectedCharge(records.getRecord(serverJob.id), serverJob),
+    });
 
     if (serverJob && serverJob.id === localJob?.id) {
       return records.updateRecord(serverJob.id, (record) =>
