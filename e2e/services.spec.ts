@@ -240,6 +240,27 @@ test("a sign-out with an unsent Complete frees the unit, and the next sign-in is
   await expectPaidJob(jobId, "completed");
 });
 
+test("the next driver's phone uploads a meter record that was left on the unit", async () => {
+  const jobId = await acceptRequest();
+  await startCharge();
+  await phone.services.outbox.waitUntilIdle();
+  await phone.setAirplaneMode(true);
+  phone.device.bluetooth.setRadioOn(false);
+  phone.unit.setSpeedFactor(60);
+  await finishCharge();
+  await phone.setAirplaneMode(false);
+  await expect.poll(() => phone.getState("outbox").entries).toEqual([]);
+  await phone.services.auth.signOut();
+
+  const nextDriver = await backend.database.createDriver({ unitId: null });
+  await phone.services.auth.signIn(nextDriver.email, nextDriver.password);
+  phone.device.bluetooth.setRadioOn(true);
+  await phone.pairUnit();
+
+  await expectPaidJob(jobId, "failed");
+  await expect.poll(() => phone.unit.getStatus().unacknowledgedJobIds).toEqual([]);
+});
+
 for (const account of ["unregistered", "suspended"] as const) {
   test(`the ${account} account is refused as not registered`, async () => {
     const otherPhone = await createTestApp({

@@ -217,6 +217,17 @@ describe("automatic stop", () => {
     });
   });
 
+  test("ends the session with an internal fault after a restart", async () => {
+    await startSession();
+
+    unit.restartFirmware();
+
+    expect((await phone.client.getSession(JOB_ID)).end).toMatchObject({
+      reason: "fault",
+      fault: "internal",
+    });
+  });
+
   test("stops 60 s after link loss", async () => {
     await startSession();
     bluetooth.dropConnections();

@@ -89,6 +89,11 @@ export class SimulatedUnit {
     });
   }
 
+  /** Ends the running session and keeps every record, as firmware must after a power loss. */
+  restartFirmware(): void {
+    this.applyChange(() => this.controller.endSession("fault", "internal"));
+  }
+
   setSoc(soc: number): void {
     this.applyChange(
       () => (this.controller.state.batteryWh = Math.round((CAPACITY_WH * soc) / 100)),

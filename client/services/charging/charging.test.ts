@@ -1,3 +1,5 @@
+import accounts from "../../../dev/accounts.json";
+import { signUnitToken } from "../../../dev/simulator";
 import { createTestApp } from "../../../dev/testing/createTestApp";
 
 let app;
@@ -74,6 +76,30 @@ describe("start", () => {
       startErrorCode: "token_invalid",
     });
     expect(app.getActiveJob().status).toBe("on_site");
+  });
+
+  test("a token that expired offline is renewed on reconnect", async () => {
+    const expiredToken = signUnitToken(
+      {
+        jobId: app.getActiveJob().id,
+        unitId: app.unit.unitId,
+        targetWh: 1,
+        targetSoc: null,
+        exp: 1,
+      },
+      accounts.unitTokenSigningKey,
+    );
+    app.server.store.getJobRow(app.getActiveJob().id).unitToken = expiredToken;
+    await app.restartApp();
+    await app.setAirplaneMode(true);
+    delete app.server.store.getJobRow(app.getActiveJob().id).unitToken;
+    await app.services.charging.startCharge();
+    expect(app.getState("charge").startErrorCode).toBe("token_expired");
+
+    await app.setAirplaneMode(false);
+    await app.services.charging.startCharge();
+
+    expect(app.unit.getStatus().isCharging).toBe(true);
   });
 
   test("a missing token is fetched for the next Start", async () => {
