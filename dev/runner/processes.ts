@@ -6,7 +6,7 @@ import { text } from "node:stream/consumers";
 
 import type { Environment } from "./environment";
 import { PYTHON_PATH, ROOT_DIRECTORY } from "./paths";
-import { assertServerPackages, PrerequisiteError } from "./prerequisites";
+import { assertServerPackages, MissingPackagesError, PrerequisiteError } from "./prerequisites";
 
 const STOP_TIMEOUT_MS = 5000;
 
@@ -66,11 +66,19 @@ export function startPython(command: PythonCommand): ChildProcess {
   return child;
 }
 
+/** An interrupted or outdated install leaves a virtual environment that lacks a package. */
+function createPythonError(errorOutput: string): PrerequisiteError {
+  const packageName = /^ModuleNotFoundError: No module named '(\w+)'$/m.exec(errorOutput)?.[1];
+  return packageName
+    ? new MissingPackagesError(`no module ${packageName}`)
+    : new PrerequisiteError(errorOutput);
+}
+
 /** Runs the command to its end. A failure rejects with its standard error output. */
 export async function runPython(command: PythonCommand): Promise<void> {
   const child = spawnPython(command);
   const [errorOutput, [exitCode]] = await Promise.all([text(child.stderr), once(child, "close")]);
-  if (exitCode !== 0) throw new PrerequisiteError(errorOutput.trim());
+  if (exitCode !== 0) throw createPythonError(errorOutput.trim());
   if (errorOutput) command.logLine(command.name, errorOutput.trim());
 }
 

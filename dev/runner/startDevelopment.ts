@@ -5,12 +5,12 @@ import { parseArgs, styleText } from "node:util";
 import accounts from "../accounts.json";
 import { createServerEnvironment, EXPO_ENVIRONMENT } from "./environment";
 import { EXPO_CLI_PATH, ROOT_DIRECTORY } from "./paths";
-import { PrerequisiteError, probePort, runCommand } from "./prerequisites";
+import { assertPortIsFree, PrerequisiteError, runCommand } from "./prerequisites";
 import { exitAfterChildren, trackProcess } from "./processes";
 import { ServerStack } from "./ServerStack";
 
 const API_PORT = Number(process.env.API_PORT ?? 8000);
-const RECEIVER_PORT = API_PORT + 1;
+const RECEIVER_PORT = Number(process.env.RECEIVER_PORT ?? API_PORT + 1);
 const APP_PORT = Number(process.env.APP_PORT ?? 8081);
 
 function findLanAddress(): string {
@@ -35,11 +35,21 @@ function printAddresses(hostname: string): void {
   console.log(`\nKilovan is running. Ctrl-C stops it.\n\n${lines.join("\n")}\n`);
 }
 
+function parsePhoneFlag(): boolean {
+  try {
+    return parseArgs({ options: { phone: { type: "boolean" } } }).values.phone ?? false;
+  } catch (error) {
+    throw new PrerequisiteError(`${(error as Error).message}. Usage: npm run dev [-- --phone]`);
+  }
+}
+
 async function main(): Promise<void> {
-  const { phone: isServingPhone } = parseArgs({ options: { phone: { type: "boolean" } } }).values;
+  const isServingPhone = parsePhoneFlag();
   const hostname = isServingPhone ? findLanAddress() : "localhost";
   const hostnames = [...new Set([hostname, "localhost", "127.0.0.1"])];
-  for (const port of [API_PORT, RECEIVER_PORT, APP_PORT]) await probePort(port);
+  await assertPortIsFree(API_PORT, "API_PORT");
+  await assertPortIsFree(RECEIVER_PORT, "RECEIVER_PORT");
+  await assertPortIsFree(APP_PORT, "APP_PORT");
 
   const stack = new ServerStack({
     host: isServingPhone ? "0.0.0.0" : "127.0.0.1",
