@@ -11,6 +11,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionLabel } from "@/components/SectionLabel";
 import { spacing } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
@@ -30,6 +31,7 @@ export function PairUnitScreen(): ReactElement {
   const bluetoothFix = useAsyncAction(() => unit.enableBluetooth());
   const isPairing = attempt?.errorCode === null;
   const hasResults = isBluetoothOn && results.length > 0;
+  useAnnouncement(step.title);
 
   useEffect(() => {
     if (!isBluetoothOn) return;
@@ -68,7 +70,11 @@ export function PairUnitScreen(): ReactElement {
       header={<ScreenHeader title="Pair your unit" onBack={() => navigation.goBack()} />}
       footer={footer}
     >
-      <View aria-live="polite" style={[styles.status, !hasResults && styles.grow]}>
+      <View
+        aria-live="polite"
+        collapsable={false}
+        style={[styles.status, !hasResults && styles.grow]}
+      >
         <ScanRadar icon={step.icon} tone={step.tone} isPulsing={isScanning || isPairing} />
         <AppText variant="heading" role="heading" align="center" style={styles.title}>
           {step.title}

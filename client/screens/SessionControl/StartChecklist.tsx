@@ -63,7 +63,7 @@ export function StartChecklist(): ReactElement {
   return (
     <>
       <SectionLabel title="Before you start" />
-      <ListCard aria-live="polite">
+      <ListCard aria-live="polite" collapsable={false}>
         <LinkRow isConnected={isConnected} />
         {fault && (
           <ListRow
