@@ -73,14 +73,12 @@ export function RequestOfferModal(): ReactElement | null {
   const dismissOffer = () => offers.dismissOffer();
   return (
     // Android's back button must not decline an open offer by accident.
-    <Overlay label="New charging request" onDismiss={phase === "taken" ? dismissOffer : undefined}>
-      <OfferView
-        key={offer.id}
-        offer={offer}
-        expiresAt={expiresAt}
-        phase={phase}
-        onDismiss={dismissOffer}
-      />
+    <Overlay
+      key={offer.id}
+      label="New charging request"
+      onDismiss={phase === "taken" ? dismissOffer : undefined}
+    >
+      <OfferView offer={offer} expiresAt={expiresAt} phase={phase} onDismiss={dismissOffer} />
     </Overlay>
   );
 }
