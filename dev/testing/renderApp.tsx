@@ -21,10 +21,7 @@ const renderedApps = new Set<TestApp>();
 notifyManager.setScheduler(queueMicrotask);
 
 afterEach(() => {
-  for (const { services } of renderedApps) {
-    services.stop();
-    services.queryClient.clear();
-  }
+  for (const { services } of renderedApps) services.stop();
   renderedApps.clear();
   jest.useRealTimers();
 });

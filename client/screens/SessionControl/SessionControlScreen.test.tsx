@@ -160,12 +160,19 @@ describe("while charging", () => {
   });
 
   test("shows Stopping until the unit confirms", async () => {
+    // The Stop whose response is lost is logged when it times out.
+    const logWarning = jest.spyOn(console, "warn").mockImplementation();
     bluetooth.isDroppingNotifications = true;
 
     await pressButton("Stop");
     await pressButton("Stop charging");
 
     expect(getButton("Stopping")).toBeBusy();
+
+    bluetooth.isDroppingNotifications = false;
+    await runStep(() => app.clock.advanceTime(15_000));
+    logWarning.mockRestore();
+    expect(screen.getByText("Stopped by you")).toBeOnTheScreen();
   });
 
   test("the back button never abandons the charge", async () => {
