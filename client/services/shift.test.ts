@@ -15,6 +15,7 @@ test("acceptance check 2: without a paired unit the shift stays off and asks for
     isOnShift: false,
     isChanging: false,
     blocker: "no_unit",
+    hasRejectedCharge: false,
     error: null,
   });
   expect(app.server.getDriver().onShift).toBe(false);

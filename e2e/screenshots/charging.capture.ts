@@ -160,3 +160,25 @@ for (const { name, title, unitSoc, minuteCount } of [
     await captureText(app, title, name);
   });
 }
+
+test("a charge that the server rejects", async ({ app, page, server }) => {
+  await startShift(app);
+  await app.acceptJob({ targetKwh: "20" });
+  await app.arriveAtCar();
+  await page.evaluate(() => world.getPairedUnit().setSoc(11));
+  await app.startCharge();
+  await page.route("**/sessions/*/end", (route) =>
+    route.fulfill({
+      status: 400,
+      headers: { "access-control-allow-origin": "*" },
+      json: { code: "invalid_request", detail: "The meter record is not valid." },
+    }),
+  );
+  await skipMinutes(app, server, 2);
+  await app.getButton("Close job").click();
+  await captureText(app, "Your last charge didn't sync", "home-charge-rejected", true);
+
+  await page.unroute("**/sessions/*/end");
+  await app.getButton("Retry sync").click();
+  await captureText(app, "No requests: unit battery low", "home-unit-at-reserve");
+});

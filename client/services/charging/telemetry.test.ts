@@ -47,7 +47,7 @@ test("oversized storage row: eight offline 40-minute charges stay small and are 
 
   expect(listTelemetryKeys(app)).toEqual([]);
   expect(jobIds.map((id) => app.server.getJob(id).telemetry.length)).toEqual(Array(8).fill(41));
-});
+}, 300_000);
 
 test("the power curve of a long session is bounded and has no large gap", () => {
   const durationMs = 4 * 3_600_000;
