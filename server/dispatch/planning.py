@@ -121,7 +121,7 @@ def _get_road_seconds(
     road_seconds = np.full(is_candidate.shape, np.nan)
     try:
         for row, job in enumerate(jobs):
-            columns = np.flatnonzero(is_candidate[row])
+            columns = np.flatnonzero(is_candidate[row]).tolist()
             origins = [drivers[column].location for column in columns]
             seconds = get_travel_seconds(origins, [job.location])
             road_seconds[row, columns] = np.array(seconds, dtype=np.float64).ravel()

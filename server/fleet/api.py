@@ -2,7 +2,7 @@
 
 from typing import cast
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Q, QuerySet
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework.authentication import BaseAuthentication
@@ -30,7 +30,7 @@ class DriverAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[None, Driver]:
         token = get_credential(request, "Bearer")
         try:
-            return None, self._drivers.get(sign_in_id=decode_access_token(token).sign_in_id)
+            return None, self._drivers.get(Q(sign_in_id=decode_access_token(token).sign_in_id))
         except Driver.DoesNotExist as error:
             authenticate_access_token(token)  # Raises 401 if the sign-in is the cause.
             raise NotRegisteredError from error
