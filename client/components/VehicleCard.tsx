@@ -64,7 +64,7 @@ export function VehicleRow({ vehicle, hasFullName = false }: VehicleRowProps): R
             maxFontSizeMultiplier={1.5}
             style={styles.text}
           >
-            {`${vehicle.vehicleColor}\u00A0· ${target.replaceAll(" ", "\u00A0")}`}
+            {`${vehicle.vehicleColor} · ${target.replaceAll(" ", "\u00A0")}`}
           </AppText>
         </View>
       </View>

@@ -21,7 +21,7 @@ import { useAvailability } from "./useAvailability";
 
 const STATUS_LABELS: Record<AvailabilityStatus, string> = {
   waiting: "Waiting for requests",
-  onJob: "On a job, requests paused",
+  onJob: "No requests: on a job",
   offShift: "Not receiving requests",
   connecting: "Connecting…",
   offline: "Offline – not receiving jobs",
