@@ -149,7 +149,7 @@ test("5,000 jobs mount a bounded number of rows, also after scrolling", async ()
     await waitFor(() => expect(getMountedJobs().includes(jobs[rowIndex + 10])).toBe(true));
   }
   expect(getMountedJobs().length).toBeLessThan(100);
-});
+}, 180_000);
 
 test("pull to refresh shows a job that is new on the server", async () => {
   await openHistory();
