@@ -3,7 +3,7 @@ import type { ChildProcess } from "node:child_process";
 import type { Environment } from "./environment";
 import { type LogLine, runPython, startPython, stopProcess } from "./processes";
 import { type PushReceiver, type ReceivedPush, startPushReceiver } from "./pushReceiver";
-import { waitUntil } from "./waitUntil";
+import { waitForUrl } from "./waitUntil";
 
 export type ProcessName = "api" | "dispatch" | "celery";
 
@@ -15,8 +15,6 @@ export interface ServerStackOptions {
   logLine: LogLine;
   onUnexpectedExit(name: ProcessName): void;
 }
-
-const START_TIMEOUT_MS = 120_000;
 
 /** The API, the dispatch worker, the Celery worker and the push receiver. */
 export class ServerStack {
@@ -81,16 +79,7 @@ export class ServerStack {
     child.once("close", () => {
       if (this.processes.get(name) === child) onUnexpectedExit(name);
     });
-    if (name !== "api") return;
-    await waitUntil(
-      "the API answers",
-      () =>
-        fetch(`http://127.0.0.1:${apiPort}/health`).then(
-          (response) => response.ok,
-          () => false,
-        ),
-      START_TIMEOUT_MS,
-    );
+    if (name === "api") await waitForUrl(`http://127.0.0.1:${apiPort}/health`);
   }
 
   async stopProcess(name: ProcessName, signal?: NodeJS.Signals): Promise<void> {

@@ -68,7 +68,7 @@ export function startPython(command: PythonCommand): ChildProcess {
 
 /** An interrupted or outdated install leaves a virtual environment that lacks a package. */
 function createPythonError(errorOutput: string): PrerequisiteError {
-  const packageName = /^ModuleNotFoundError: No module named '(\w+)'$/m.exec(errorOutput)?.[1];
+  const packageName = /ModuleNotFoundError.*No module named '(\w+)'/.exec(errorOutput)?.[1];
   return packageName
     ? new MissingPackagesError(`no module ${packageName}`)
     : new PrerequisiteError(errorOutput);

@@ -8,6 +8,7 @@ import { EXPO_CLI_PATH, ROOT_DIRECTORY } from "./paths";
 import { assertPortIsFree, PrerequisiteError, runCommand } from "./prerequisites";
 import { exitAfterChildren, trackProcess } from "./processes";
 import { ServerStack } from "./ServerStack";
+import { waitForUrl } from "./waitUntil";
 
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 const RECEIVER_PORT = Number(process.env.RECEIVER_PORT ?? API_PORT + 1);
@@ -33,6 +34,7 @@ function printAddresses(hostname: string): void {
   ];
   const lines = rows.map(([label, value]) => `  ${label.padEnd(16)}${value}`);
   console.log(`\nKilovan is running. Ctrl-C stops it.\n\n${lines.join("\n")}\n`);
+  console.log("The first load of the app bundles it, which can take a minute.\n");
 }
 
 function parsePhoneFlag(): boolean {
@@ -70,7 +72,6 @@ async function main(): Promise<void> {
   await stack.runModule("dev.runner.database", "create");
   await stack.runModule("dev.seed");
   await stack.startStack();
-  printAddresses(hostname);
 
   const expo = spawn(
     process.execPath,
@@ -88,6 +89,8 @@ async function main(): Promise<void> {
       stdio: "inherit",
       env: {
         ...EXPO_ENVIRONMENT,
+        // Headless Expo prints no QR code.
+        ...(isServingPhone && { EXPO_UNSTABLE_HEADLESS: "0" }),
         REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
         EXPO_PUBLIC_API_URL: `http://${hostname}:${API_PORT}`,
         EXPO_PUBLIC_RECEIVER_URL: `http://${hostname}:${RECEIVER_PORT}`,
@@ -95,8 +98,10 @@ async function main(): Promise<void> {
     },
   );
   trackProcess(expo);
-  // On a terminal Expo reads Ctrl-C as a key, so no other process gets the signal.
+  // Unless it is headless, Expo reads Ctrl-C as a key, so no other process gets the signal.
   expo.once("exit", (exitCode) => void exitAfterChildren(exitCode ?? 0));
+  await waitForUrl(`http://localhost:${APP_PORT}/status`);
+  printAddresses(hostname);
 }
 
 runCommand(main);

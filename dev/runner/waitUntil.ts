@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 const POLL_INTERVAL_MS = 25;
+const START_TIMEOUT_MS = 120_000;
 
 /** Polls `getResult` in real time and returns its first truthy result. */
 export async function waitUntil<Result>(
@@ -15,4 +16,17 @@ export async function waitUntil<Result>(
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`Timed out after ${timeoutMs} ms waiting until ${description}`);
+}
+
+/** Waits until a process that is starting answers `url` with a success status. */
+export async function waitForUrl(url: string): Promise<void> {
+  await waitUntil(
+    `${url} answers`,
+    () =>
+      fetch(url).then(
+        (response) => response.ok,
+        () => false,
+      ),
+    START_TIMEOUT_MS,
+  );
 }
