@@ -90,7 +90,8 @@ export class World {
   }
 
   async cancelRequest(): Promise<void> {
-    const requestId = this.lastRequestId ?? this.services.stores.job.getState().job?.id;
+    const { job, offer } = this.services.stores;
+    const requestId = this.lastRequestId ?? job.getState().job?.id ?? offer.getState().offer?.jobId;
     if (!requestId) throw new Error("Create a request first.");
     await this.customerApi.cancelRequest(requestId);
   }
