@@ -1,6 +1,6 @@
 from datetime import timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
+from zoneinfo import ZoneInfo, available_timezones
 
 from django.conf import settings
 from django.contrib import admin
@@ -53,7 +53,9 @@ class StatementAdmin(ConsoleAdmin[Statement]):
 
     def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
         """Propose last week, in the time zone of the latest statement or else of a zone."""
-        source = Statement.objects.first() or Zone.objects.order_by("name").first()
+        # A zone that was written with plain SQL may name an unknown time zone.
+        zones = Zone.objects.filter(time_zone__in=available_timezones()).order_by("name")
+        source = Statement.objects.first() or zones.first()
         time_zone = source.time_zone if source else settings.TIME_ZONE
         today = timezone.localdate(timezone=ZoneInfo(time_zone))
         last_sunday = today - timedelta(days=today.isoweekday())

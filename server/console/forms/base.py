@@ -16,6 +16,14 @@ class CompactDecimalField(forms.DecimalField):
     def prepare_value(self, value: object) -> object:
         return f"{value.normalize():f}" if isinstance(value, Decimal) else value
 
+    # The stubs of the base class IntegerField declare an int result.
+    def to_python(self, value: object) -> Decimal | None:  # type: ignore[override]
+        number = super().to_python(value)
+        # has_changed compares values before validation, and a comparison with "sNaN" raises.
+        if number is not None and number.is_nan():
+            raise forms.ValidationError(self.error_messages["invalid"], code="invalid")
+        return number
+
 
 class RateField(CompactDecimalField):
     def __init__(self, help_text: str) -> None:

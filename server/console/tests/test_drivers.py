@@ -67,6 +67,12 @@ def test_stale_form_keeps_the_rate_that_another_dispatcher_set(dispatcher_client
     assert Driver.objects.values_list("display_name", "rate_per_kwh").get() == ("Sam", 2)
 
 
+def test_unreadable_initial_rate_counts_as_changed(dispatcher_client, driver):
+    submit_driver(dispatcher_client, get_record_url(driver), **{"initial-rate_per_kwh": "sNaN"})
+
+    assert Driver.objects.get().rate_per_kwh == Decimal("0.5")
+
+
 def test_corrected_address_gets_a_new_invitation(dispatcher_client):
     driver = DriverFactory(user__password=None)
 

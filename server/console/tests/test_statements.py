@@ -4,6 +4,7 @@ import pytest
 
 from console.links import get_record_url
 from console.tests.helpers import get_text, submit_form
+from fleet.tests.factories import ZoneFactory
 from reports.models import Statement
 from reports.tasks import write_pending_statements
 from reports.tests.factories import StatementFactory
@@ -48,6 +49,12 @@ def test_form_proposes_no_week_that_is_still_running_in_the_zone(dispatcher_clie
     time_machine.move_to("2026-10-25T22:00-04:00")
 
     assert get_initial_values(dispatcher_client)["end_date"] == date(2026, 10, 18)
+
+
+def test_form_ignores_a_zone_with_an_unknown_time_zone(dispatcher_client, settings):
+    ZoneFactory(time_zone="Eastern")
+
+    assert get_initial_values(dispatcher_client)["time_zone"] == settings.TIME_ZONE
 
 
 def test_requested_statement_refreshes_until_it_is_written(dispatcher_client, dispatcher):
