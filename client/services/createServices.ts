@@ -105,7 +105,7 @@ export function createServices(device: Device, { apiUrl }: ServicesConfig): Serv
   const tracking = new TrackingService({ ...base, jobs });
   const guidance = new GuidanceService(base);
   const mapTiles = new MapTileService({ ...base, queryClient });
-  const history = new HistoryService({ ...base, queryClient });
+  const history = new HistoryService({ ...base, outbox, queryClient });
   const unit = new UnitService({ ...base, auth, permissions });
   const charging = new ChargingService({ ...base, jobs, outbox, reconciler, unit });
 

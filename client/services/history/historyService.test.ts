@@ -201,3 +201,30 @@ test("an unsent job is hidden from the next driver", async () => {
   await app.signIn("secondActive");
   expect(app.getState("history").jobs).toEqual([]);
 });
+
+describe("a change without a socket message", () => {
+  test("arrives although the refresh after the reconnect fails", async () => {
+    const jobId = await finishJob(app, 18_370);
+    await app.setAirplaneMode(true);
+    app.server.addFinishedJob({ energyKwh: "10.000" });
+    const restore = app.faults.loseRequests("GET /jobs");
+    await app.setAirplaneMode(false);
+    restore();
+    expect(app.getState("history").jobs).toMatchObject([{ id: jobId }]);
+
+    await app.clock.advanceTime(5000);
+
+    expect(getTotals().energyKwh).toBe("28.370");
+  });
+
+  test("arrives when the unit's signed record corrects a closed job", async () => {
+    const job = await app.recordCharge(7200, { endReason: "link_lost", meterSignature: undefined });
+    await app.completeJob();
+    app.faults.stallSockets();
+
+    await app.services.jobs.recordSessionEnd(job.id, job.session.id, app.createSessionEnd(7500));
+    await flushPromises();
+
+    expect(getTotals()).toMatchObject({ energyKwh: "7.500", earnings: "3.38" });
+  });
+});

@@ -11,14 +11,18 @@ import { ALL_TIME, type TimeRange } from "@/lib/timeRanges";
 import type { Stores } from "@/stores";
 import { watchStore } from "@/stores/watchStore";
 
+import type { OutboxService } from "../outbox/outboxService";
 import { RetryingTask } from "../retryingTask";
 import { DriverHistory, type DriverHistoryDependencies } from "./driverHistory";
 import { getLocalJobs } from "./localJobs";
 
+const RELOAD_TASK_NAME = "history.reload";
+const RELOAD_DELAY_MS = 5_000;
 const HISTORY_KEY = ["history"];
 const OFFER_METRICS_KEY = [...HISTORY_KEY, "offerMetrics"];
 
 interface Dependencies extends DriverHistoryDependencies {
+  outbox: OutboxService;
   queryClient: QueryClient;
   realtime: RealtimeClient;
   stores: Pick<Stores, "auth" | "connection" | "history" | "job" | "outbox">;
@@ -35,6 +39,7 @@ export interface HistoryQuery {
 export class HistoryService {
   private readonly changedJobIds = new Set<string>();
   private readonly refetchTask: RetryingTask;
+  private readonly reloadTask: RetryingTask;
   private history: DriverHistory | null = null;
   private localJobs = new Map<string, FinishedJob>();
 
@@ -42,10 +47,13 @@ export class HistoryService {
     this.refetchTask = new RetryingTask("history.refetch", dependencies.deadlines, () =>
       this.refetchChangedJobs(),
     );
+    this.reloadTask = new RetryingTask(RELOAD_TASK_NAME, dependencies.deadlines, async () => {
+      if (this.isStale()) await this.history?.loadWeeks(ALL_TIME);
+    });
   }
 
   subscribeToEvents(): Unsubscribe[] {
-    const { device, realtime, stores } = this.dependencies;
+    const { device, outbox, realtime, stores } = this.dependencies;
     // Some networks block WebSockets. Other events then replace the socket's messages.
     const isSocketDown = (): boolean => stores.connection.getState().status !== "online";
     return [
@@ -55,6 +63,10 @@ export class HistoryService {
         (driverId) => this.switchDriver(driverId),
       ),
       stores.outbox.subscribe(() => this.applyOutbox()),
+      // A meter record can change a listed job that is not a finished job of the outbox.
+      outbox.onDelivered(({ kind, jobId }) => {
+        if (kind === "sessionEnd" && this.isListed(jobId)) this.refetchJob(jobId);
+      }),
       realtime.onMessage((message) => this.handleMessage(message)),
       stores.job.subscribe(({ job }, { job: previousJob }) => {
         if (!previousJob || previousJob.id === job?.id) return;
@@ -70,7 +82,7 @@ export class HistoryService {
 
   /** Refetches the newest weeks and whatever is on screen. Never rejects: each query holds its error. */
   async refreshHistory(): Promise<void> {
-    const { queryClient } = this.dependencies;
+    const { deadlines, queryClient } = this.dependencies;
     if (!this.history) return;
     this.history.markStale();
     await queryClient.cancelQueries({ queryKey: HISTORY_KEY });
@@ -78,6 +90,8 @@ export class HistoryService {
       queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
       queryClient.prefetchQuery(this.getWeeksQuery(ALL_TIME)),
     ]);
+    if (this.isStale())
+      deadlines.setDelay(RELOAD_TASK_NAME, RELOAD_DELAY_MS, () => void this.reloadTask.runTask());
   }
 
   getWeeksQuery(range: TimeRange): HistoryQuery {
@@ -138,13 +152,23 @@ export class HistoryService {
   }
 
   private handleMessage(message: RealtimeMessage): void {
-    const { queryClient, stores } = this.dependencies;
+    const { queryClient } = this.dependencies;
     if (message.type === "ready" || message.type === "resync") void this.refreshHistory();
     if (message.type === "offer_closed")
       void queryClient.invalidateQueries({ queryKey: OFFER_METRICS_KEY });
     if (message.type !== "job_changed") return;
-    const isListed = stores.history.getState().jobs.some((job) => job.id === message.jobId);
-    if (isListed || isFinalStatus(message.status)) this.refetchJob(message.jobId);
+    if (this.isListed(message.jobId) || isFinalStatus(message.status))
+      this.refetchJob(message.jobId);
+  }
+
+  private isListed(jobId: string): boolean {
+    return this.dependencies.stores.history.getState().jobs.some((job) => job.id === jobId);
+  }
+
+  /** Whether the store shows totals that no request has confirmed since the last refresh began. */
+  private isStale(): boolean {
+    const { freshRanges, loadedRanges } = this.dependencies.stores.history.getState();
+    return loadedRanges.length > 0 && freshRanges.length === 0;
   }
 
   /** A local job is skipped here and refetched when it leaves the outbox. */
