@@ -1,10 +1,13 @@
 """The start page's data. Every query on jobs and pushes reads a partial index."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 
 from django.db.models import BooleanField, ExpressionWrapper, F, Model, QuerySet
+from django.utils import timezone
 
+from accounts.models import MailKind, PendingMail
 from console.driver_states import annotate_driver_states, create_recent_fix_condition
 from dispatch.heartbeat import is_worker_alive
 from fleet.models import Driver, Unit, Zone
@@ -16,6 +19,7 @@ PANEL_ROW_COUNT = 8
 MAX_FLEET_COUNT = 99_999
 # Flagged jobs and failed pushes accumulate, so their counts stop early.
 MAX_BACKLOG_COUNT = 99
+MAX_MAIL_DELAY = timedelta(minutes=5)
 UNDELIVERED_STATUSES = (PushStatus.PENDING, PushStatus.FAILED)
 
 
@@ -35,6 +39,9 @@ def get_overview() -> dict[str, Any]:
         ExpressionWrapper(create_recent_fix_condition(), BooleanField()), "display_name"
     )
     pushes = PushMessage.objects.filter(status__in=UNDELIVERED_STATUSES)
+    delayed_invitations = PendingMail.objects.filter(
+        kind=MailKind.INVITATION, created_at__lt=timezone.now() - MAX_MAIL_DELAY
+    )
     return {
         # NULLS FIRST keeps the planner off the index of all jobs by `requested_at`, in which
         # the waiting jobs come last.
@@ -45,6 +52,7 @@ def get_overview() -> dict[str, Any]:
         "drivers": _create_panel(drivers, MAX_FLEET_COUNT),
         "flagged_jobs": _create_panel(flagged_jobs, MAX_BACKLOG_COUNT),
         "pushes": _create_panel(pushes.order_by("-status", "-next_attempt_at"), MAX_BACKLOG_COUNT),
+        "delayed_invitation": delayed_invitations.order_by("created_at").first(),
         "is_worker_alive": is_worker_alive(),
         "has_road_data": find_road_data() is not None,
         "has_zone": Zone.objects.exists(),

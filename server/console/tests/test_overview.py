@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from accounts.models import PendingMail
 from console.overview import MAX_BACKLOG_COUNT
 from console.tests.helpers import get_text
 from dispatch.heartbeat import record_heartbeat
@@ -99,3 +100,13 @@ def test_empty_fleet_lists_the_remaining_setup_steps(dispatcher_client):
     assert "Add a zone Done Register a unit Its serial" in get_text(
         dispatcher_client.get("/admin/")
     )
+
+
+@pytest.mark.parametrize(("age_minutes", "is_expected"), [(1, False), (10, True)])
+def test_delayed_invitation_is_reported(dispatcher_client, age_minutes, is_expected):
+    created_at = timezone.now() - timedelta(minutes=age_minutes)
+    PendingMail.objects.create(email="sam@example.com", kind="invitation", created_at=created_at)
+
+    text = get_text(dispatcher_client.get("/admin/"))
+
+    assert ("The invitation to sam@example.com has not been sent" in text) is is_expected

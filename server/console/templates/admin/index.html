@@ -19,6 +19,9 @@
     {% if not has_road_data %}
       <p class="notice warning">The server has no road data, so drivers get straight lines instead of routes. Tell your administrator.</p>
     {% endif %}
+    {% if delayed_invitation %}
+      <p class="notice warning">The invitation to {{ delayed_invitation.email }} has not been sent after {{ delayed_invitation.created_at|format_age }}. Check the address, or tell your administrator.</p>
+    {% endif %}
     {% if not has_zone or not has_unit or not has_driver %}{% include "console/overview/setup.html" %}{% endif %}
     {% url "admin:jobs_job_changelist" as jobs_url %}
     {% url "admin:fleet_driver_changelist" as drivers_url %}
