@@ -41,7 +41,8 @@ WHEN (
     coalesce(OLD.driver_id, NEW.driver_id) IS NOT NULL AND (
         (OLD.status, OLD.driver_id) IS DISTINCT FROM (NEW.status, NEW.driver_id)
         OR (OLD.ended_at IS NOT NULL
-            AND (OLD.earnings, OLD.is_flagged) <> (NEW.earnings, NEW.is_flagged))
+            AND (OLD.energy_kwh, OLD.earnings, OLD.is_flagged)
+                <> (NEW.energy_kwh, NEW.earnings, NEW.is_flagged))
     )
 )
 EXECUTE FUNCTION realtime_notify_job();

@@ -92,6 +92,15 @@ def test_pay_correction_reaches_the_driver(connect_driver, driver):
     assert receive_message(websocket) == create_job_message(job.id, "completed")
 
 
+def test_energy_correction_below_one_cent_reaches_the_driver(connect_driver, driver):
+    job = JobFactory(driver=driver, status=JobStatus.COMPLETED, energy_kwh=Decimal("12.309"))
+    websocket = connect_driver(driver)
+
+    Job.objects.update(energy_kwh=Decimal("12.320"))
+
+    assert receive_message(websocket) == create_job_message(job.id, "completed")
+
+
 def test_change_to_the_zone_reaches_its_drivers(connect_driver, driver):
     websocket = connect_driver(driver)
 
