@@ -22,7 +22,6 @@ const IMAGES = [
   { name: "adaptive-icon-monochrome", size: 1024, markup: drawVan("#FFFFFF", ADAPTIVE_SCALE) },
   { name: "notification-icon", size: 96, markup: drawVan("#FFFFFF", 1.45) },
   { name: "splash-icon", size: 512, markup: TILE },
-  { name: "favicon", size: 48, markup: TILE },
 ];
 
 async function generateImages(): Promise<void> {
