@@ -221,7 +221,7 @@ if storage_bucket := env.str("STORAGE_BUCKET", default=""):
 # Celery
 
 CELERY_BROKER_URL = env.str("CELERY_BROKER_URL", default="filesystem://")
-# A publisher gives up on an unreachable broker at once; the periodic sweeps redo lost tasks.
+# A publisher does not retry an unreachable broker; the periodic sweeps redo lost tasks.
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     "max_retries": 0,
     "socket_connect_timeout": 0.5,

@@ -60,7 +60,7 @@ def find_available_drivers(zone: Zone, now: datetime) -> list[AvailableDriver]:
 
 
 def find_excluded_drivers(jobs: Sequence[Job], now: datetime) -> dict[UUID, set[UUID]]:
-    """Map each job's id to the drivers who are in a cooldown for it or gave its request up."""
+    """Map each job's id to the drivers who are in a cooldown for it or cancelled its request."""
     excluded_driver_ids: dict[UUID, set[UUID]] = {job.id: set() for job in jobs}
 
     recent_offers = Offer.objects.filter(

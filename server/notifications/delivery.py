@@ -44,7 +44,7 @@ def _finish_first_message(stream: str) -> bool:
     backoff of its predecessor.
 
     The row lock is held during the send. It excludes other workers from the stream, and
-    PostgreSQL releases it when a worker dies, so no lease has to time out.
+    PostgreSQL releases it when a worker exits, so no lease has to time out.
     """
     pending = _filter_pending_messages(stream)
     message = (

@@ -55,6 +55,10 @@ def assert_response_conforms(method, path, response):
     validator.validate(response.json())
 
 
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 class SchemaValidatingClient(APIClient):
     default_format = "json"
 

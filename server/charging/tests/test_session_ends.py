@@ -10,8 +10,9 @@ from charging.tests.factories import ChargeSessionFactory, sign_meter_record
 from charging.tests.helpers import get_flag_reasons, get_pay, post_end, post_telemetry
 from fleet.models import Driver
 from jobs.dispatcher_actions import approve_job
-from jobs.tests.helpers import execute_sql, get_error, get_event_statuses, get_push_types
+from jobs.tests.helpers import execute_sql, get_event_statuses, get_push_types
 from tests.concurrency import run_concurrently
+from tests.openapi import get_error
 
 
 def test_acceptance_check_7_target_stop_moves_the_job_to_charged(driver_client, session):

@@ -19,8 +19,9 @@ from charging.tests.helpers import (
 from fleet.tests.factories import UnitFactory
 from jobs.dispatcher_actions import approve_job
 from jobs.tests.factories import JobFactory
-from jobs.tests.helpers import get_error, get_event_statuses, get_push_types
+from jobs.tests.helpers import get_event_statuses, get_push_types
 from tests.concurrency import run_concurrently
+from tests.openapi import get_error
 
 
 @pytest.fixture

@@ -8,8 +8,8 @@ from accounts.tests.factories import UserFactory
 from charging.tests.factories import ChargeSessionFactory
 from charging.tests.helpers import get_pay, post_end, post_telemetry
 from jobs.dispatcher_actions import approve_job
-from jobs.tests.helpers import get_error
 from tests.concurrency import run_concurrently
+from tests.openapi import get_error
 
 
 def test_overlapping_uploads_store_each_minute_once(driver_client, session):

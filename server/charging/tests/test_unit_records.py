@@ -11,7 +11,7 @@ from charging.tests.helpers import post_end
 from fleet.services import pair_unit, unpair_unit
 from fleet.tests.factories import DriverFactory
 from jobs.tests.factories import JobFactory
-from jobs.tests.helpers import get_error
+from tests.openapi import get_error
 
 PATH = "/driver/unit/records"
 

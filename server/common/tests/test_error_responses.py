@@ -4,6 +4,7 @@ import pytest
 from django.db import OperationalError
 
 from common.parsers import MAX_BODY_BYTES
+from tests.openapi import get_error
 
 MALFORMED_BODIES = {
     "syntax error": b"{",
@@ -16,10 +17,6 @@ MALFORMED_BODIES = {
     "NUL": rb'{"email": "a@example.com", "password": "\u0000"}',
     "lone surrogate": rb'{"email": "a@example.com", "password": "\ud800"}',
 }
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize("name", MALFORMED_BODIES)

@@ -1,4 +1,4 @@
-"""Wakes the dispatch worker after each change that can open or close an offer."""
+"""Notifies the dispatch worker after each change that can open or close an offer."""
 
 from django.db import migrations
 

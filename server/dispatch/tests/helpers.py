@@ -10,18 +10,17 @@ from dispatch.closing import filter_pending_offers
 from dispatch.notify import get_listener_parameters
 from fleet.tests.factories import DriverFactory
 from jobs.tests.factories import JobFactory
-
-METRES_PER_DEGREE = 111_195
+from routing.projection import METERS_PER_DEGREE
 
 
 def create_driver_at(distance_m, **fields):
     """Create an available driver `distance_m` north of JobFactory's location."""
-    lat = JobFactory.lat + distance_m / METRES_PER_DEGREE
+    lat = JobFactory.lat + distance_m / METERS_PER_DEGREE
     return DriverFactory(last_lat=lat, last_lng=JobFactory.lng, **fields)
 
 
 def create_job_at(distance_m, **fields):
-    return JobFactory(lat=JobFactory.lat + distance_m / METRES_PER_DEGREE, **fields)
+    return JobFactory(lat=JobFactory.lat + distance_m / METERS_PER_DEGREE, **fields)
 
 
 def get_offered_drivers(job):

@@ -32,11 +32,11 @@ def decline_pending_offer(driver):
 
 @pytest.fixture
 def dispatch_after(advance_time):
-    def dispatch(seconds):
+    def run_delayed_pass(seconds):
         advance_time(seconds)
         run_dispatch_pass()
 
-    return dispatch
+    return run_delayed_pass
 
 
 def test_best_driver_has_the_offer_alone_for_ten_seconds(drivers, dispatch_after):

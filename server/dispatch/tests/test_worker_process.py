@@ -12,7 +12,7 @@ from dispatch.tests.helpers import create_driver_at, get_offered_drivers, simula
 from fleet.tests.factories import DriverFactory
 from jobs.models import Job, JobStatus
 from jobs.tests.factories import JobFactory
-from notifications.tests.processes import (
+from tests.processes import (
     WAIT_TIMEOUT_SECONDS,
     kill_process,
     run_python_process,
@@ -26,7 +26,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 def start_worker():
     with ExitStack() as stack:
 
-        def start(exclusive_seconds=600, lifetime_seconds=600):
+        def start_process(exclusive_seconds=600, lifetime_seconds=600):
             worker = run_python_process(
                 "manage.py",
                 "run_dispatch",
@@ -35,7 +35,7 @@ def start_worker():
             )
             return stack.enter_context(worker)
 
-        yield start
+        yield start_process
 
 
 def count_connected_workers():

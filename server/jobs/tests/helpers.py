@@ -50,10 +50,6 @@ def get_push_types():
     return [push.event_type for push in get_customer_pushes()]
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def execute_sql(statement, *parameters):
     with connection.cursor() as cursor:
         cursor.execute(statement, parameters)

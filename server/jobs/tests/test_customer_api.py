@@ -5,9 +5,9 @@ import pytest
 from accounts.services import issue_api_key, revoke_api_key
 from jobs.models import Job
 from jobs.tests.factories import JobFactory
-from jobs.tests.helpers import create_request_body, get_error, get_event_statuses, get_push_types
+from jobs.tests.helpers import create_request_body, get_event_statuses, get_push_types
 from tests.concurrency import run_concurrently
-from tests.openapi import SchemaValidatingClient
+from tests.openapi import SchemaValidatingClient, get_error
 
 pytestmark = pytest.mark.usefixtures("driver")
 

@@ -6,7 +6,8 @@ from charging.tests.factories import ChargeSessionFactory
 from charging.tests.helpers import post_end, post_telemetry
 from fleet.tests.factories import DriverFactory
 from jobs.tests.factories import JobFactory
-from jobs.tests.helpers import get_error, post_status
+from jobs.tests.helpers import post_status
+from tests.openapi import get_error
 
 NOON = datetime(2026, 10, 12, 12, tzinfo=UTC)
 

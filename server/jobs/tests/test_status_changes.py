@@ -12,12 +12,12 @@ from jobs.statuses import ACTIVE_STATUSES, FINAL_STATUSES
 from jobs.tests.factories import JobFactory
 from jobs.tests.helpers import (
     create_status_body,
-    get_error,
     get_event_statuses,
     get_push_types,
     post_status,
 )
 from tests.concurrency import run_concurrently
+from tests.openapi import get_error
 
 ALLOWED_MOVES = [
     ("accepted", "en_route"),

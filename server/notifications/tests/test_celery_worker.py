@@ -11,7 +11,7 @@ from django.utils import timezone
 from notifications.delivery import deliver_due_messages
 from notifications.models import PushMessage, PushStatus
 from notifications.tests.factories import PushMessageFactory
-from notifications.tests.processes import kill_process, run_python_process, wait_until
+from tests.processes import kill_process, run_python_process, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

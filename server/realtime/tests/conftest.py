@@ -4,8 +4,8 @@ import pytest
 from websockets.sync.client import connect
 
 from accounts.tokens import issue_token_pair
-from notifications.tests.processes import WAIT_TIMEOUT_SECONDS
 from realtime.tests.sockets import encode_authentication, receive_message, run_asgi_server
+from tests.processes import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="module")

@@ -8,8 +8,8 @@ import pytest
 from jsonschema import Draft202012Validator
 from websockets.exceptions import ConnectionClosed
 
-from notifications.tests.processes import WAIT_TIMEOUT_SECONDS, run_python_process, wait_until
 from tests.openapi import get_schema
+from tests.processes import WAIT_TIMEOUT_SECONDS, run_python_process, wait_until
 
 
 @contextmanager

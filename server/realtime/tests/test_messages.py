@@ -9,8 +9,8 @@ from dispatch.tests.helpers import run_documented_sql, simulate_database_outage
 from fleet.models import Driver, Zone
 from jobs.models import Job, JobStatus
 from jobs.tests.factories import JobFactory
-from notifications.tests.processes import run_python_process
 from realtime.tests.sockets import receive_close_code, receive_message, run_asgi_server
+from tests.processes import run_python_process
 
 
 def create_closed_message(offer_id, reason):

@@ -1,14 +1,11 @@
 import pytest
 
 from routing.tests.town import create_point, create_street
+from tests.openapi import get_error
 
 ROUTE_QUERY = {"from": "38.89,-77.045", "to": "38.912,-77.015"}
 MAP_QUERY = {"bbox": "-77.055,38.88,-77.005,38.92"}
 REQUESTS = [("/route", ROUTE_QUERY), ("/map/features", MAP_QUERY)]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_route_returns_maneuvers_from_departure_to_arrival(driver_client, town_roads):
