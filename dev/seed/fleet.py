@@ -40,10 +40,16 @@ def get_unit_signing_key(serial: str) -> Ed25519PrivateKey:
     return Ed25519PrivateKey.from_private_bytes(seed)
 
 
+def format_zone_name(file_name: str) -> str:
+    """Return "Washington DC" for "washington-dc.osm.pbf"."""
+    *words, last_word = file_name.split(".")[0].title().split("-")
+    return " ".join([*words, last_word.upper() if len(last_word) == 2 else last_word])
+
+
 def seed_zone(road_data: RoadData) -> Zone:
     """Return the seeded zone, moved to cover `road_data` if that comes from another file."""
     area = {
-        "name": road_data.source_name.split(".")[0].replace("-", " ").title(),
+        "name": format_zone_name(road_data.source_name),
         "polygon": json.loads(shapely.to_geojson(shapely.box(*road_data.bounds))),
     }
     Zone.objects.filter(id=SEED_ZONE_ID).exclude(name=area["name"]).update(**area)

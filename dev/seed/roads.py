@@ -27,7 +27,7 @@ def prepare_road_data() -> RoadData:
     try:
         call_command("import_roads", source_path, "--driving-side", driving_side)
     except CommandError as error:
-        sys.exit(str(error))
+        sys.exit(f"{error} Check ROAD_DATA_FILE and ROAD_DRIVING_SIDE.")
     return get_road_data()
 
 

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Zone } from "@/api/types";
 import type { Device } from "@/device";
-import { runInBackground } from "@/lib/background";
 import type { Coordinate } from "@/lib/geo";
 import { createServices, type Services } from "@/services/createServices";
 
