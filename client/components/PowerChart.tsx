@@ -12,7 +12,7 @@ import { SectionLabel } from "./SectionLabel";
 const VIEW_BOX_WIDTH = 320;
 const HEADROOM_FACTOR = 1.1;
 
-export interface PowerPoint {
+interface PowerPoint {
   elapsedMs: number;
   powerW: number;
 }

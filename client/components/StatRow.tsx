@@ -10,7 +10,7 @@ import { Divider } from "./Divider";
 /** Three columns of a small phone have no width for more. */
 const MAX_FONT_SCALE = 1.3;
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   unit?: string;

@@ -5,7 +5,7 @@ export interface Scheduler {
 }
 
 const INITIAL_BACKOFF_MS = 1_000;
-export const MAX_BACKOFF_MS = 30_000;
+const MAX_BACKOFF_MS = 30_000;
 
 /** Returns an exponential backoff with jitter, so that a fleet does not retry in step after an outage. */
 export function getBackoffMs(failureCount: number): number {

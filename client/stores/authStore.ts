@@ -4,7 +4,7 @@ import type { Driver } from "@/api/types";
 
 export type SignOutReason = "expired" | "not_registered";
 
-export interface AuthState {
+interface AuthState {
   status: "restoring" | "signedOut" | "signedIn";
   /** Set exactly while `status` is "signedIn". */
   driver: Driver | null;

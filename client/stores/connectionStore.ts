@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ConnectionStatus } from "@/api/realtimeClient";
 
-export interface ConnectionState {
+interface ConnectionState {
   status: ConnectionStatus;
 }
 

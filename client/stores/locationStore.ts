@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { LocationFix } from "@/device/location";
 
-export interface LocationState {
+interface LocationState {
   /** The newest fix, of any accuracy. Null while nothing is tracked. */
   fix: LocationFix | null;
   /** False while there is no fix. */

@@ -9,7 +9,7 @@ export type OutboxWrite =
   | { kind: "telemetry"; sessionId: string; body: TelemetryUpload }
   | { kind: "sessionEnd"; sessionId: string; body: SessionEnd };
 
-export interface OutboxRejection {
+interface OutboxRejection {
   code: string;
   detail: string;
 }

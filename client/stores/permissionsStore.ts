@@ -5,7 +5,7 @@ import type { PermissionStatus } from "@/device/permission";
 
 export type PermissionKind = "location" | "bluetooth" | "notifications";
 
-export interface PermissionsState {
+interface PermissionsState {
   location: LocationPermission;
   bluetooth: PermissionStatus;
   notifications: PermissionStatus;

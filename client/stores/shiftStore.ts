@@ -4,7 +4,7 @@ import type { ApiError } from "@/api/errors";
 
 export type ShiftBlocker = "no_unit" | "location";
 
-export interface ShiftState {
+interface ShiftState {
   isOnShift: boolean;
   isChanging: boolean;
   /** The prerequisite that the last start attempt lacked. It clears once it is met. */

@@ -4,7 +4,7 @@ import type { BluetoothState, ScanResult } from "@/device/bluetooth";
 import type { FaultCode } from "@/unit/messages";
 
 /** Automatic retries leave the state at `failed` until one succeeds. */
-export type LinkState = "disconnected" | "connecting" | "connected" | "failed";
+type LinkState = "disconnected" | "connecting" | "connected" | "failed";
 
 export type PairingErrorCode =
   | "unit_unreachable"

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { ProtocolError, ProtocolVersionError } from "./errors";
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 /** The unit keeps this percentage of its battery and delivers nothing from it. */
 export const RESERVE_SOC = 10;
 /** The unit ends a session this long after it loses the link to the session's phone. */

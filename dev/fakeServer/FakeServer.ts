@@ -26,7 +26,7 @@ const ENDPOINTS = [
 ];
 const OFFER_LIFETIME_MS = 30_000;
 
-export interface OfferOptions {
+interface OfferOptions {
   account?: AccountKey;
   /** The id of an existing job offers that job to a further driver. */
   job?: Partial<Job>;

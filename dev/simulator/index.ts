@@ -1,4 +1,3 @@
 export { getPublicKey, signUnitToken } from "./signatures";
 export { SimulatedBleTransport } from "./SimulatedBleTransport";
 export { SimulatedUnit } from "./SimulatedUnit";
-export type { VehicleSetup } from "./SimulatedVehicle";

@@ -4,7 +4,7 @@ import type { Scheduler } from "@/lib/scheduler";
 import type { UnitEvent, UnitInfo, UnitStatus } from "@/unit/messages";
 import { readUnitInfo, UnitClient } from "@/unit/UnitClient";
 
-export const CONNECT_TIMEOUT_MS = 8_000;
+const CONNECT_TIMEOUT_MS = 8_000;
 /** The first read can wait for the driver to answer the OS's pairing prompt. */
 const INFO_TIMEOUT_MS = 40_000;
 
@@ -50,7 +50,7 @@ export async function openUnitConnection(
     onDisconnect?.();
   });
 
-  async function close(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     unsubscribe();
     if (client.isClosed) return;
     client.close();
@@ -60,13 +60,18 @@ export async function openUnitConnection(
   }
 
   // Disconnecting rejects the pending read.
-  const cancelTimeout = setTimer(INFO_TIMEOUT_MS, () => void close());
+  const cancelTimeout = setTimer(INFO_TIMEOUT_MS, () => void closeConnection());
   try {
     const info = await readUnitInfo(connection);
     if (client.isClosed) throw new Error(`Device ${deviceId} disconnected while its info was read`);
-    return { client, info, readStatus: async () => (await readUnitInfo(connection)).status, close };
+    return {
+      client,
+      info,
+      readStatus: async () => (await readUnitInfo(connection)).status,
+      close: closeConnection,
+    };
   } catch (error) {
-    await close();
+    await closeConnection();
     throw error;
   } finally {
     cancelTimeout();
