@@ -12,8 +12,8 @@ export interface Quantity {
   unit: string;
 }
 
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
 
 const DATE_STYLES = {
   time: { hour: "numeric", minute: "2-digit" },
@@ -126,14 +126,14 @@ export function createFormatter(locale: Locale) {
 
   function getDistanceQuantity(distanceM: number): Quantity {
     if (locale.distanceUnit === "mi") {
-      const feet = distanceM / METRES_PER_FOOT;
+      const feet = distanceM / METERS_PER_FOOT;
       const roundedFeet = roundToStep(feet, feet < 100 ? 10 : 50);
       if (roundedFeet < 1000) return { value: formatNumber(roundedFeet), unit: "ft" };
-      const miles = distanceM / METRES_PER_MILE;
+      const miles = distanceM / METERS_PER_MILE;
       return { value: formatNumber(miles, miles < 10 ? 1 : 0), unit: "mi" };
     }
-    const roundedMetres = roundToStep(distanceM, distanceM < 300 ? 10 : 50);
-    if (roundedMetres < 1000) return { value: formatNumber(roundedMetres), unit: "m" };
+    const roundedMeters = roundToStep(distanceM, distanceM < 300 ? 10 : 50);
+    if (roundedMeters < 1000) return { value: formatNumber(roundedMeters), unit: "m" };
     return { value: formatNumber(distanceM / 1000, distanceM < 10_000 ? 1 : 0), unit: "km" };
   }
 

@@ -9,6 +9,10 @@ export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function convertToDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
 /** Returns the great-circle distance in metres. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
   const haversine =
@@ -23,7 +27,7 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
 export function getBearing(from: Coordinate, to: Coordinate): number {
   const east = (to.lng - from.lng) * Math.cos(convertToRadians(from.lat));
   const north = to.lat - from.lat;
-  return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
+  return (convertToDegrees(Math.atan2(east, north)) + 360) % 360;
 }
 
 /** Returns the point at `fraction` (0 to 1) of the segment from `from` to `to`. */

@@ -1,8 +1,7 @@
 import { VAN_POSITION, VEHICLE_POSITION } from "../../dev/fakeServer";
 import { flushPromises } from "../../dev/standIns/FakeClock";
 import { createTestApp } from "../../dev/testing/createTestApp";
-
-const METRES_PER_DEGREE = 111_195;
+import { createCoordinate } from "../../dev/testing/routes";
 
 let app;
 
@@ -17,8 +16,7 @@ function getReports() {
 
 function emitFixNearVehicle(distanceM, values) {
   return app.device.location.emitFix({
-    ...VEHICLE_POSITION,
-    lat: VEHICLE_POSITION.lat - distanceM / METRES_PER_DEGREE,
+    ...createCoordinate(0, -distanceM, VEHICLE_POSITION),
     ...values,
   });
 }

@@ -13,15 +13,15 @@ export interface RouteLeg {
   roundaboutExit?: number;
 }
 
-const TOWN_CENTRE: Coordinate = { lat: 38.9, lng: -77.03 };
-const METRES_PER_DEGREE = EARTH_RADIUS_M * convertToRadians(1);
+const TOWN_CENTER: Coordinate = { lat: 38.9, lng: -77.03 };
+const METERS_PER_DEGREE = EARTH_RADIUS_M * convertToRadians(1);
 
 export const ROUTE_SPEED_MPS = 10;
 
-export function createCoordinate(eastM: number, northM: number, origin = TOWN_CENTRE): Coordinate {
+export function createCoordinate(eastM: number, northM: number, origin = TOWN_CENTER): Coordinate {
   return {
-    lat: origin.lat + northM / METRES_PER_DEGREE,
-    lng: origin.lng + eastM / (METRES_PER_DEGREE * Math.cos(convertToRadians(origin.lat))),
+    lat: origin.lat + northM / METERS_PER_DEGREE,
+    lng: origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(convertToRadians(origin.lat))),
   };
 }
 

@@ -10,8 +10,8 @@ const ROUTE_URL = "**/route?*";
 
 /** Returns the point that is `lat` and `lng` degrees from the centre of the zone. */
 async function getPointInZone(page: Page, lat: number, lng: number): Promise<Coordinate> {
-  const centre = await page.evaluate(() => world.getZoneCenter());
-  return { lat: centre.lat + lat, lng: centre.lng + lng };
+  const center = await page.evaluate(() => world.getZoneCenter());
+  return { lat: center.lat + lat, lng: center.lng + lng };
 }
 
 /** Puts the van `distanceM` before the first manoeuvre whose type matches `typePattern`. */

@@ -19,14 +19,14 @@ import {
   type Camera,
   FOLLOW_DURATION_MS,
   getAnchor,
-  getVisibleCentre,
+  getVisibleCenter,
   MODE_CHANGE_DURATION_MS,
   type Viewport,
 } from "@/lib/map/camera";
 import { getZoomScale, unprojectPoint } from "@/lib/map/projection";
 
 const APPLE_FIELD_OF_VIEW_DEGREES = 30;
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const DASH_PATTERN = [8, 12];
 /** Screen points. Android reports every jitter of a tap as a move. */
 const TOUCH_SLOP = 8;
@@ -37,11 +37,11 @@ function convertToLatLng({ lat, lng }: Coordinate): LatLng {
 
 /** Google Maps reads `zoom` and Apple Maps reads `altitude`, so both are set. */
 function convertToNativeCamera(camera: Camera, viewport: Viewport): NativeCamera {
-  const centre = getVisibleCentre(camera, viewport);
-  const topEdge = { x: centre.x, y: centre.y - viewport.height / 2 / getZoomScale(camera.zoom) };
-  const halfHeightM = getDistanceM(unprojectPoint(centre), unprojectPoint(topEdge));
+  const center = getVisibleCenter(camera, viewport);
+  const topEdge = { x: center.x, y: center.y - viewport.height / 2 / getZoomScale(camera.zoom) };
+  const halfHeightM = getDistanceM(unprojectPoint(center), unprojectPoint(topEdge));
   return {
-    center: convertToLatLng(unprojectPoint(centre)),
+    center: convertToLatLng(unprojectPoint(center)),
     heading: camera.bearing,
     pitch: 0,
     zoom: camera.zoom,
@@ -83,7 +83,7 @@ function MapMarker({ coordinate, rotation = 0, children }: MapMarkerProps): Reac
   return (
     <Marker
       coordinate={convertToLatLng(coordinate)}
-      anchor={CENTRE_ANCHOR}
+      anchor={CENTER_ANCHOR}
       rotation={rotation}
       tracksViewChanges={!isLaidOut}
     >

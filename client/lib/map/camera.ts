@@ -48,7 +48,7 @@ export function getAnchor(viewport: Viewport): Point {
   };
 }
 
-function getCentreOffset(viewport: Viewport): Point {
+function getCenterOffset(viewport: Viewport): Point {
   return { x: 0, y: getVisibleHeight(viewport) * (0.5 - ANCHOR_HEIGHT_FRACTION) };
 }
 
@@ -91,8 +91,8 @@ export function zoomCamera(camera: Camera, factor: number, focus: Point): Camera
 }
 
 /** Returns the world point in the middle of the visible area. */
-export function getVisibleCentre(camera: Camera, viewport: Viewport): Point {
-  return convertToWorldPoint(camera, getCentreOffset(viewport));
+export function getVisibleCenter(camera: Camera, viewport: Viewport): Point {
+  return convertToWorldPoint(camera, getCenterOffset(viewport));
 }
 
 export function getFollowCamera(driver: DriverPosition): Camera {
@@ -108,6 +108,6 @@ export function getOverviewCamera(coordinates: readonly Coordinate[], viewport: 
     Math.max(visibleHeight - 2 * OVERVIEW_PADDING.y, visibleHeight / 2, 1) / (bottom - top),
   );
   const zoom = Math.min(FOLLOW_ZOOM, Math.max(MIN_ZOOM, getZoomForScale(scale)));
-  const centred = { x: (left + right) / 2, y: (top + bottom) / 2, zoom, bearing: 0 };
-  return panCamera(centred, getCentreOffset(viewport));
+  const centeredCamera = { x: (left + right) / 2, y: (top + bottom) / 2, zoom, bearing: 0 };
+  return panCamera(centeredCamera, getCenterOffset(viewport));
 }

@@ -1,3 +1,4 @@
+import { convertToDegrees } from "../geo";
 import { getTurnAngle } from "../heading";
 import { abbreviateStreetName } from "../streetNames";
 import { getZoomScale, isInsideBounds, type Point } from "./projection";
@@ -31,7 +32,7 @@ export interface StreetLabel extends Point {
 }
 
 function getAngle(start: Point, end: Point): number {
-  return (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  return convertToDegrees(Math.atan2(end.y - start.y, end.x - start.x));
 }
 
 function getLength(start: Point, end: Point): number {
@@ -130,18 +131,18 @@ export function placeLabels(
     const getPointAt = (offset: number) => interpolatePoint(run.start, run.end, offset / length);
     const firstOffset = ((length - textWidth) % CANDIDATE_SPACING) / 2;
     for (let offset = firstOffset; offset + textWidth <= length; offset += CANDIDATE_SPACING) {
-      const centre = getPointAt(offset + textWidth / 2);
-      if (!isInsideBounds(centre, scene.bounds)) continue;
+      const center = getPointAt(offset + textWidth / 2);
+      if (!isInsideBounds(center, scene.bounds)) continue;
       if (
         labels.some(
-          (label) => label.text === run.text && getLength(label, centre) * scale < REPEAT_DISTANCE,
+          (label) => label.text === run.text && getLength(label, center) * scale < REPEAT_DISTANCE,
         )
       )
         continue;
       const [start, end] = [getPointAt(offset), getPointAt(offset + textWidth)];
       if (!grid.isSegmentFree(start, end)) continue;
       grid.occupySegment(start, end);
-      labels.push({ ...centre, text: run.text, angle: getUprightAngle(run, scene.bearing) });
+      labels.push({ ...center, text: run.text, angle: getUprightAngle(run, scene.bearing) });
       if (labels.length === MAX_LABEL_COUNT) return labels;
     }
   }

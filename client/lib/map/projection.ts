@@ -1,4 +1,4 @@
-import { convertToRadians, type Coordinate } from "../geo";
+import { convertToDegrees, convertToRadians, type Coordinate } from "../geo";
 
 /** World units are Web Mercator pixels at this zoom level, with y pointing south. */
 const WORLD_ZOOM = 17;
@@ -36,7 +36,7 @@ export function projectCoordinate({ lat, lng }: Coordinate): Point {
 
 export function unprojectPoint({ x, y }: Point): Coordinate {
   return {
-    lat: (Math.atan(Math.sinh((0.5 - y / WORLD_SIZE) * 2 * Math.PI)) * 180) / Math.PI,
+    lat: convertToDegrees(Math.atan(Math.sinh((0.5 - y / WORLD_SIZE) * 2 * Math.PI))),
     lng: (x / WORLD_SIZE - 0.5) * 360,
   };
 }

@@ -7,7 +7,7 @@ import { convertToRadians } from "@/lib/geo";
 import { getExitAngle, type GuidedRoute, type RouteStep } from "@/lib/route";
 
 // Glyphs are drawn on a 48 by 48 grid, with the driver entering from the bottom.
-const CENTRE = 24;
+const CENTER = 24;
 const ROUNDABOUT_RADIUS = 10;
 
 /** Returns the point `radius` from (`x`, `y`) at `angle` degrees clockwise from up, as path data. */
@@ -79,18 +79,18 @@ function RoundaboutGlyph({ route, step, color }: Omit<ManeuverIconProps, "size">
   // A full turn would put the exit on top of the entry.
   const angle = Math.abs(exitAngle) === 180 ? 135 * direction : exitAngle;
   const arcFlags = `${Number(angle * direction > 0)} ${Number(direction > 0)}`;
-  const arc = `A${ROUNDABOUT_RADIUS} ${ROUNDABOUT_RADIUS} 0 ${arcFlags} ${formatPolarPoint(CENTRE, CENTRE, ROUNDABOUT_RADIUS, angle)}`;
+  const arc = `A${ROUNDABOUT_RADIUS} ${ROUNDABOUT_RADIUS} 0 ${arcFlags} ${formatPolarPoint(CENTER, CENTER, ROUNDABOUT_RADIUS, angle)}`;
   return (
     <G strokeWidth={4}>
-      <Circle cx={CENTRE} cy={CENTRE} r={ROUNDABOUT_RADIUS} strokeOpacity={0.35} />
-      <Path testID="roundabout-arc" d={`M${CENTRE} 45V${CENTRE + ROUNDABOUT_RADIUS}${arc}`} />
+      <Circle cx={CENTER} cy={CENTER} r={ROUNDABOUT_RADIUS} strokeOpacity={0.35} />
+      <Path testID="roundabout-arc" d={`M${CENTER} 45V${CENTER + ROUNDABOUT_RADIUS}${arc}`} />
       <Path
-        d={`M${CENTRE} ${CENTRE - ROUNDABOUT_RADIUS}${buildArrow(CENTRE, 2.5, 0, 8)}`}
-        transform={`rotate(${angle} ${CENTRE} ${CENTRE})`}
+        d={`M${CENTER} ${CENTER - ROUNDABOUT_RADIUS}${buildArrow(CENTER, 2.5, 0, 8)}`}
+        transform={`rotate(${angle} ${CENTER} ${CENTER})`}
       />
       <Text
-        x={CENTRE}
-        y={CENTRE + 4.3}
+        x={CENTER}
+        y={CENTER + 4.3}
         fill={color}
         stroke="none"
         fontFamily={fonts.bold}

@@ -11,7 +11,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { useServices } from "@/hooks/useServices";
 import type { OfferBlocker } from "@/lib/availability";
-import { findZoneEntry } from "@/lib/zoneEntry";
+import { findZoneEntry } from "@/lib/zone";
 import { RESERVE_SOC } from "@/unit/messages";
 
 import { useAvailability } from "./useAvailability";
