@@ -262,7 +262,7 @@ test("the next driver's phone uploads a meter record that was left on the unit",
 });
 
 for (const account of ["unregistered", "suspended"] as const) {
-  test(`the ${account} account is refused as not registered`, async () => {
+  test(`acceptance check 1: the ${account} account is refused as not registered`, async () => {
     const otherPhone = await createTestApp({
       account,
       network: nodeNetwork,

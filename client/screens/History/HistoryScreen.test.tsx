@@ -50,6 +50,13 @@ test("acceptance check 10: a job completed in airplane mode is pending until it 
   expect(queryJobRows()).toHaveLength(1);
 });
 
+test("a row opens the job's details", async () => {
+  await finishJob(app, 18_370);
+  await openHistory();
+  await pressButton(/\$8\.27/);
+  expect(screen.getByText("Job details")).toBeVisible();
+});
+
 test("a job with a rejected write says so", async () => {
   await finishJob(app, 18_370, { isOffline: true });
   app.faults.rejectRequests("POST /sessions/:id/end", 400, "invalid_request");

@@ -194,6 +194,18 @@ describe("while charging", () => {
   });
 });
 
+test("acceptance check 7: reaching the target opens Job Summary without a tap", async () => {
+  app.unit.setSpeedFactor(600);
+  await app.startCharge({ targetKwh: "20.000" });
+  await renderApp(app);
+  expect(getButton("Stop")).toBeOnTheScreen();
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole("heading", { name: "Target reached" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Energy delivered: 20 kWh")).toBeOnTheScreen();
+});
+
 test("a car that reports no SoC gets a warning that the % target cannot stop the charge", async () => {
   app.unit.plugCable({ isSocReported: false });
   await app.startCharge({ targetKwh: null, targetSoc: 80 });

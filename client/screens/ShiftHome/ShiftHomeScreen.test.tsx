@@ -39,6 +39,11 @@ test("the pairing prompt's button starts the scan for units", async () => {
   expect(app.getState("unit").scanState).toBe("scanning");
 });
 
+test("shows the name of the driver's zone", async () => {
+  await openHome(() => app.signIn());
+  expect(screen.getByText("Downtown")).toBeVisible();
+});
+
 test("the toggle starts the shift", async () => {
   await openHome(() => app.pairUnit());
   await toggleShift();
