@@ -4,9 +4,9 @@ from typing import Any
 from rest_framework import serializers
 
 from charging.models import EndReason
-from common.fields import InstantField
+from common.fields import MAX_AGE_MS, InstantField
 from common.serializers import CamelCaseSerializer
-from jobs.fields import MAX_AGE_MS, AgeField
+from jobs.fields import AgeField
 
 MAX_METER_WH = 2**53 - 1
 MAX_MEASUREMENT = Decimal(999_999_999)

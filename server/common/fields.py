@@ -7,6 +7,7 @@ from rest_framework import serializers
 # The lower bound admits a device whose clock was reset to the Unix epoch.
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+MAX_AGE_MS = 365 * 24 * 3600 * 1000
 
 
 class FiniteFloatField(serializers.FloatField):

@@ -1,11 +1,9 @@
 from rest_framework import serializers
 
 from accounts.serializers import RefreshTokenSerializer
-from common.fields import FiniteFloatField, LatitudeField, LongitudeField
+from common.fields import MAX_AGE_MS, FiniteFloatField, LatitudeField, LongitudeField
 from common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from fleet.models import Driver
-
-MAX_FIX_AGE_MS = 365 * 24 * 3600 * 1000
 
 
 class PolygonSerializer(CamelCaseSerializer):
@@ -71,7 +69,7 @@ class LocationReportSerializer(CamelCaseSerializer):
     lng = LongitudeField()
     accuracy_m = FiniteFloatField(min_value=0, allow_null=True)
     age_ms = FiniteFloatField(
-        min_value=0, max_value=MAX_FIX_AGE_MS, help_text="Time since the fix was measured."
+        min_value=0, max_value=MAX_AGE_MS, help_text="Time since the fix was measured."
     )
     unit_soc = serializers.IntegerField(min_value=0, max_value=100, required=False, allow_null=True)
 

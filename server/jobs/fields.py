@@ -7,10 +7,8 @@ from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from common.fields import FiniteFloatField, InstantField
+from common.fields import MAX_AGE_MS, FiniteFloatField, InstantField
 from jobs.history import Cursor
-
-MAX_AGE_MS = 365 * 24 * 3600 * 1000
 
 
 class AgeField(FiniteFloatField):
