@@ -41,7 +41,7 @@ test("uses the road's speed for a fix that has none", () => {
   expect(early.distanceM).toBeCloseTo(350, -1);
 });
 
-test("announces a turn 40 m ahead in crawling traffic", () => {
+test("announces a turn 40 m ahead at low speed", () => {
   const [, , final] = collectAnnouncements(twoTurnRoute, 1);
 
   expect(final.distanceM).toBeCloseTo(40, -1);

@@ -96,7 +96,7 @@ export class OfferService {
     stores.offer.setState({ phase: "accepting" });
     try {
       const { job, unitToken } = await api.acceptOffer(offer.id);
-      // A refetch has overtaken this response, so the job may have moved on.
+      // A refetch completed before this response, whose job may therefore be stale.
       if (!this.isShown(offer.id)) return await reconciler.refreshJob();
       await reconciler.activateJob(job, unitToken);
       device.feedback.playHaptic("success");

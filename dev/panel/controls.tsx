@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
-// The panel looks unlike the app on purpose, so that nobody takes it for a part of the product.
+// The panel has its own styles, which distinguish it from the product's UI.
 export const panelColors = {
   background: "#24252E",
   chip: "#383A47",

@@ -54,7 +54,7 @@ export class AutomaticMode {
     else this.world.van.stopMoving();
   }
 
-  /** Withdraws a request that the driver declined or missed, so that they do not pile up. */
+  /** Withdraws a request that the driver declined or missed, so that requests do not accumulate. */
   private async replaceRequest(): Promise<void> {
     const { customerApi, lastRequestId } = this.world;
     this.isRequesting = true;

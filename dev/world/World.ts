@@ -22,7 +22,7 @@ export type RealAdapters = Omit<Device, "bluetooth" | "location" | "notifier" | 
 
 const GPS_ACCURACIES_M = { good: 5, weak: 180 };
 
-/** The app's real services amid a simulated van, charging units, customer and phone settings. */
+/** The app's real services with a simulated van, charging units, customer and phone settings. */
 export class World {
   readonly services: Services;
   readonly conditions: StoreApi<Conditions> = createStore(() => DEFAULT_CONDITIONS);
@@ -136,7 +136,7 @@ export class World {
       this.bluetooth.setPermission(isBluetoothAllowed ? "granted" : "denied");
     if (areNotificationsAllowed !== undefined)
       this.notifier.permission = areNotificationsAllowed ? "granted" : "denied";
-    // On a phone the app learns of a changed permission when the driver returns from Settings.
+    // On a phone the app detects a changed permission when the driver returns from Settings.
     if ((locationPermission ?? isBluetoothAllowed ?? areNotificationsAllowed) !== undefined)
       this.system.setForeground(true);
   }

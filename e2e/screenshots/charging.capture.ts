@@ -90,7 +90,7 @@ test("a charge from arrival to its target", async ({ app, page, server }) => {
   await captureText(app, "The customer has been notified.", "summary-target", true);
 });
 
-test("a troubled charge with long names", async ({ app, page, server }) => {
+test("a charge's error states with long names", async ({ app, page, server }) => {
   await startShift(app);
   await app.acceptJob({ ...LONG_NAMES, targetKwh: null, targetSoc: 80 });
   await app.arriveAtCar();

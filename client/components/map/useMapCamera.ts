@@ -18,7 +18,7 @@ import {
 import type { Point } from "@/lib/map/projection";
 import { type Scene, SCENE_MARGIN, updateScene } from "@/lib/map/scene";
 
-/** During a gesture React hears of the camera only after it has moved or zoomed this much. */
+/** During a gesture, React state updates only after the camera has moved or zoomed this much. */
 const REPORT_DISTANCE = SCENE_MARGIN / 2;
 const REPORT_ZOOM_DIFFERENCE = 0.75;
 

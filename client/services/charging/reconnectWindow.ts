@@ -41,7 +41,7 @@ export class ReconnectWindow {
     if (isNew) void this.alertUnlessReconnected(entry);
   }
 
-  /** A killed app stores no deadline, and its last stored sample is the best evidence. */
+  /** A killed app stores no deadline, so its last stored sample dates the link loss. */
   private estimateLinkLossTime(entry: LedgerEntry): number {
     const sample = this.ledger.getLog(entry).latestSample;
     return entry.start && sample

@@ -35,7 +35,7 @@ export interface HistoryQuery {
   gcTime: number;
 }
 
-/** Decides when the history is fetched, and feeds it the jobs that end on this phone. */
+/** Decides when the history is fetched, and adds the jobs that end on this phone. */
 export class HistoryService {
   private readonly changedJobIds = new Set<string>();
   private readonly refetchTask: RetryingTask;

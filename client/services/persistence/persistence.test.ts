@@ -63,7 +63,7 @@ test("a storage failure rejects instead of reading as a missing document", async
   await expect(persistence.openRecord(FORMAT, "driver").readValue()).rejects.toThrow("isLocked");
 });
 
-test("a slow write is not overtaken by the next one", async () => {
+test("a slow write completes before the next one", async () => {
   jest.spyOn(storage, "setItem").mockImplementationOnce(async (key, value) => {
     await new Promise((resolve) => setImmediate(resolve));
     storage.values.set(key, value);
