@@ -198,10 +198,14 @@ export class ChargeSupervisor {
     if (entry.reconnectDeadline !== deadline || !this.ledger.entries.includes(entry)) return;
     // The link may fail in one direction only, and then the unit has not stopped by itself.
     this.ledger.updateEntry(entry, { isStopRequested: true });
+    if (entry.start) {
+      await this.recorder.recordUnsignedEnd(entry, "link_lost");
+    } else {
+      this.reportMissingResponse(entry);
+      this.ledger.updateEntry(entry, { stage: "unconfirmed", reconnectDeadline: null });
+    }
+    // Not after a failed write: the deadline has passed and would expire again with no delay.
     void this.reconcileEntries();
-    if (entry.start) return this.recorder.recordUnsignedEnd(entry, "link_lost");
-    this.reportMissingResponse(entry);
-    this.ledger.updateEntry(entry, { stage: "unconfirmed", reconnectDeadline: null });
   }
 
   private async runWithClient(

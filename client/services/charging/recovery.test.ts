@@ -105,6 +105,26 @@ test("a lost status event does not keep Start blocked", async () => {
   expect(app.unit.getStatus().isCharging).toBe(true);
 });
 
+test("a link_lost end that cannot be stored is retried every 5 s, not in a busy loop", async () => {
+  await app.startCharge();
+  bluetooth.setRadioOn(false);
+  await app.clock.advanceTime(59_000);
+  app.device.storage.isLocked = true;
+  let failureCount = 0;
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {
+    // Unlocking ends a busy loop, so that the test fails instead of hanging.
+    if (++failureCount > 100) app.device.storage.isLocked = false;
+  });
+
+  await app.clock.advanceTime(10_000);
+  app.device.storage.isLocked = false;
+  await app.clock.advanceTime(5000);
+
+  warn.mockRestore();
+  expect(failureCount).toBeLessThan(20);
+  expect(app.getActiveJob().status).toBe("failed");
+});
+
 describe("a restart", () => {
   beforeEach(async () => {
     await app.startCharge();
