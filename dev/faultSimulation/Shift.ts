@@ -97,8 +97,8 @@ export class Shift {
 
   private async hasJobEnded(jobId: string): Promise<boolean> {
     const { app, process } = this.van;
-    if (process.isKilled || app.getState("job").job || app.services.outbox.hasPendingEntries())
-      return false;
+    if (process.isKilled || app.getState("auth").status !== "signedIn") return false;
+    if (app.getState("job").job || app.services.outbox.hasPendingEntries()) return false;
     const statement = "SELECT 1 FROM jobs_job WHERE id = $1 AND ended_at IS NOT NULL";
     return (await this.server.database.runQuery(statement, jobId)).length > 0;
   }
