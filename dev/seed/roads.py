@@ -1,3 +1,4 @@
+import fcntl
 import hashlib
 import os
 import subprocess
@@ -14,6 +15,15 @@ TOWN_FILE_NAME = "alderford.osm.pbf"
 
 
 def prepare_road_data() -> RoadData:
+    """Update the road data under a lock, because parallel test servers share its files."""
+    lock_path = settings.ROAD_DATA_DIRECTORY.with_name("roads.lock")
+    lock_path.parent.mkdir(parents=True, exist_ok=True)
+    with lock_path.open("w") as lock_file:
+        fcntl.flock(lock_file, fcntl.LOCK_EX)
+        return update_road_data()
+
+
+def update_road_data() -> RoadData:
     """Import ROAD_DATA_FILE, or the generated town, unless it is the current road data."""
     source_path = Path(os.environ.get("ROAD_DATA_FILE") or generate_town())
     driving_side = os.environ.get("ROAD_DRIVING_SIDE", "right")
