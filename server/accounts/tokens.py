@@ -1,5 +1,6 @@
 """Access and refresh tokens. Each names its SignIn row, so revocation takes effect at once."""
 
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -11,6 +12,9 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from accounts.models import SignIn, User
 from common.errors import UnauthorizedError
+
+# A phone sends the same access token with every request until it expires.
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 
 class TokenPair(NamedTuple):
@@ -54,11 +58,20 @@ def issue_token_pair(user: User) -> TokenPair:
 
 def decode_access_token(token: str) -> AccessIdentity:
     """Verify the signature and expiry of `token`, but not whether its sign-in is revoked."""
+    identity, expires_at = _verify_access_token(token)
+    if timezone.now().timestamp() >= expires_at:
+        raise InvalidAccessTokenError
+    return identity
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_access_token(token: str) -> tuple[AccessIdentity, int]:
+    """Return the identity and the expiry in epoch seconds. A rejected token is not cached."""
     try:
         claims = AccessToken(token)  # type: ignore[arg-type]  # Misannotated upstream.
     except (TokenError, UnicodeError) as error:
         raise InvalidAccessTokenError from error
-    return AccessIdentity(UUID(claims["user_id"]), UUID(claims["sign_in_id"]))
+    return AccessIdentity(UUID(claims["user_id"]), UUID(claims["sign_in_id"])), claims["exp"]
 
 
 def authenticate_access_token(token: str) -> AccessIdentity:

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from django.db.models import Model
@@ -38,6 +39,12 @@ def validate_input(
     serializer_class: type[serializers.Serializer[Any]], data: object
 ) -> dict[str, Any]:
     """Return the validated values of a request body or query, or raise ValidationError."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_shared_serializer(serializer_class).run_validation(data))
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Each new instance deep-copies its fields. `run_validation` keeps no state, so one serves."""
+    return serializer_class()

@@ -2,7 +2,6 @@
 
 from typing import cast
 
-from django.db.models import F, Q, QuerySet
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework.authentication import BaseAuthentication
@@ -14,26 +13,28 @@ from accounts.tokens import authenticate_access_token, decode_access_token
 from fleet.errors import NotRegisteredError
 from fleet.models import Driver
 
-# One row per valid sign-in: both aliases use the same join. Building the joins once instead of per
-# request saves a quarter of the query's CPU time.
-SIGNED_IN_DRIVERS = Driver.objects.alias(
-    sign_in_id=F("user__sign_ins"), revoked_at=F("user__sign_ins__revoked_at")
-).filter(revoked_at=None, user__is_active=True)
+# Every driver request runs this query, and compiling it from a QuerySet costs more CPU time than
+# running it. Its conditions are those of accounts.tokens.get_valid_sign_ins.
+SIGNED_IN_DRIVER_QUERY = """
+    SELECT driver.*, (SELECT last_soc FROM fleet_unit WHERE serial = driver.unit_id) AS unit_soc
+    FROM accounts_signin AS sign_in
+    JOIN accounts_user AS account ON account.id = sign_in.user_id
+    JOIN fleet_driver AS driver ON driver.user_id = account.id
+    WHERE sign_in.id = %s AND sign_in.revoked_at IS NULL AND account.is_active
+"""
 
 
 class DriverAuthentication(BaseAuthentication):
     """Resolves the bearer token of a valid sign-in to its driver in one query."""
 
-    def __init__(self, drivers: QuerySet[Driver]) -> None:
-        self._drivers = drivers
-
     def authenticate(self, request: Request) -> tuple[None, Driver]:
         token = get_credential(request, "Bearer")
-        try:
-            return None, self._drivers.get(Q(sign_in_id=decode_access_token(token).sign_in_id))
-        except Driver.DoesNotExist as error:
+        sign_in_id = decode_access_token(token).sign_in_id
+        drivers = list(Driver.objects.raw(SIGNED_IN_DRIVER_QUERY, [sign_in_id]))
+        if not drivers:
             authenticate_access_token(token)  # Raises 401 if the sign-in is the cause.
-            raise NotRegisteredError from error
+            raise NotRegisteredError
+        return None, drivers[0]
 
 
 class DriverScheme(OpenApiAuthenticationExtension):
@@ -47,12 +48,8 @@ class DriverScheme(OpenApiAuthenticationExtension):
 class DriverUploadView(APIView):
     """Requires a driver, who may be suspended."""
 
+    authentication_classes = (DriverAuthentication,)
     permission_classes = ()
-    # A view may derive its own from SIGNED_IN_DRIVERS, to load other columns or relations.
-    driver_queryset = SIGNED_IN_DRIVERS
-
-    def get_authenticators(self) -> list[BaseAuthentication]:
-        return [DriverAuthentication(self.driver_queryset)]
 
     @property
     def driver(self) -> Driver:

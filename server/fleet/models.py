@@ -117,6 +117,9 @@ class Driver(UuidModel):
     last_lng = models.FloatField(null=True, blank=True)
     last_seen_at = models.DateTimeField(null=True, blank=True)
 
+    # Not a column: the authentication query annotates it with the unit's `last_soc`.
+    unit_soc: int | None = None
+
     class Meta:
         constraints = [
             models.CheckConstraint(

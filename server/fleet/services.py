@@ -1,22 +1,16 @@
 """Writes to drivers and units. A function that takes a driver returns the updated row."""
 
-from datetime import timedelta
 from decimal import Decimal
 
 from django.db import transaction
 from django.db.models import Q
-from django.utils import timezone
 
 from accounts.models import SignIn, User
 from accounts.services import queue_invitation
 from accounts.tokens import decode_refresh_token, revoke_sign_ins
 from common.errors import BadRequestError, ConflictError
-from common.geo import Coordinate
 from fleet.errors import NotRegisteredError
 from fleet.models import Driver, DriverStatus, Unit, Zone
-
-COARSE_FIX_ACCURACY_M = 200
-COARSE_FIX_DELAY = timedelta(seconds=60)
 
 
 @transaction.atomic
@@ -118,23 +112,6 @@ def set_push_token(driver: Driver, push_token: str | None) -> Driver:
     if push_token:
         Driver.objects.filter(push_token=push_token).exclude(id=driver.id).update(push_token=None)
     return _update_driver(driver, push_token=push_token)
-
-
-def record_location(
-    driver: Driver, location: Coordinate, *, accuracy_m: float | None, age: timedelta
-) -> None:
-    """Store a fix unless the stored one is newer, or is recent while the new one is coarse."""
-    measured_at = timezone.now() - age
-    is_coarse = accuracy_m is not None and accuracy_m > COARSE_FIX_ACCURACY_M
-    cutoff = measured_at - COARSE_FIX_DELAY if is_coarse else measured_at
-    Driver.objects.filter(id=driver.id).exclude(last_seen_at__gt=cutoff).update(
-        last_lat=location.lat, last_lng=location.lng, last_seen_at=measured_at
-    )
-
-
-def record_unit_soc(driver: Driver, soc: int) -> None:
-    if driver.unit is not None and driver.unit.last_soc != soc:
-        Unit.objects.filter(serial=driver.unit.serial).update(last_soc=soc)
 
 
 def has_active_job(driver: Driver) -> bool:

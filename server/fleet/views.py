@@ -7,8 +7,8 @@ from rest_framework.response import Response
 from common.api import PublicView
 from common.geo import Coordinate
 from common.serializers import validate_input
-from fleet import services
-from fleet.api import SIGNED_IN_DRIVERS, DriverView
+from fleet import locations, services
+from fleet.api import DriverView
 from fleet.serializers import (
     DriverSerializer,
     LocationReportSerializer,
@@ -61,9 +61,6 @@ class ShiftView(DriverView):
 
 
 class LocationView(DriverView):
-    # This is most of the API's traffic, and the ORM's time per query grows with its columns.
-    driver_queryset = SIGNED_IN_DRIVERS.select_related("unit").only("status", "unit__last_soc")
-
     @extend_schema(
         operation_id="reportLocation", request=LocationReportSerializer, responses={204: None}
     )
@@ -71,8 +68,8 @@ class LocationView(DriverView):
         """Report the newest location fix and, if known, the unit's state of charge."""
         data = validate_input(LocationReportSerializer, request.data)
         if data.get("unit_soc") is not None:
-            services.record_unit_soc(self.driver, data["unit_soc"])
-        services.record_location(
+            locations.record_unit_soc(self.driver, data["unit_soc"])
+        locations.record_location(
             self.driver,
             Coordinate(data["lat"], data["lng"]),
             accuracy_m=data["accuracy_m"],

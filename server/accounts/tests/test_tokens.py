@@ -75,6 +75,14 @@ def test_access_token_expires_after_15_minutes(tokens, time_machine):
         authenticate_access_token(tokens.access_token)
 
 
+def test_access_token_expires_although_its_verification_is_cached(tokens, time_machine):
+    authenticate_access_token(tokens.access_token)
+    time_machine.shift(timedelta(minutes=15, seconds=1))
+
+    with pytest.raises(ApiError):
+        authenticate_access_token(tokens.access_token)
+
+
 def test_refresh_token_expires_after_30_days(tokens, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=30, seconds=1))
 
