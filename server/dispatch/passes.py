@@ -27,12 +27,14 @@ def run_dispatch_pass() -> None:
         close_stale_offers()
 
     waiting_jobs = Job.objects.filter(status__in=WAITING_STATUSES)
-    # An older job without a zone is outside every zone, and is left to the sweep.
-    _assign_zones(waiting_jobs.filter(requested_at__gt=timezone.now() - MAX_NEW_JOB_AGE))
+    zone_ids = _find_zone_ids(waiting_jobs)
+    if None in zone_ids:
+        # An older job without a zone is outside every zone, and is left to the sweep.
+        _assign_zones(waiting_jobs.filter(requested_at__gt=timezone.now() - MAX_NEW_JOB_AGE))
+        zone_ids = _find_zone_ids(waiting_jobs)
     with isolate_failure("writing missing status events"):
         write_missing_events()
 
-    zone_ids = set(waiting_jobs.values_list("zone_id", flat=True).distinct())
     for zone in Zone.objects.filter(id__in=zone_ids):
         with isolate_failure(f"dispatching zone {zone.id}"):
             dispatch_zone(zone)
@@ -54,6 +56,10 @@ def find_next_deadline(after: datetime) -> datetime | None:
         widening=Min("exclusive_until", filter=Q(exclusive_until__gt=after)),
     )
     return min((deadline for deadline in deadlines.values() if deadline), default=None)
+
+
+def _find_zone_ids(jobs: QuerySet[Job]) -> set[UUID | None]:
+    return set(jobs.values_list("zone_id", flat=True).distinct())
 
 
 def _assign_zones(jobs: QuerySet[Job]) -> None:

@@ -1,3 +1,4 @@
+import gc
 import logging
 import time
 from typing import NoReturn
@@ -17,6 +18,8 @@ RECONNECT_DELAY_SECONDS = 1.0
 
 def run_worker() -> NoReturn:
     """Run a pass after every notification, offer deadline and sweep interval."""
+    # A full collection would otherwise pause a pass to scan every object of the loaded libraries.
+    gc.freeze()
     while True:
         try:
             with psycopg.connect(**get_listener_parameters("kilovan-dispatch")) as listener:
