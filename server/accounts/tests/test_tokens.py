@@ -77,9 +77,9 @@ def test_access_token_expires_after_15_minutes(tokens, time_machine):
 
 def test_access_token_expires_although_its_verification_is_cached(tokens, time_machine):
     authenticate_access_token(tokens.access_token)
-    time_machine.shift(timedelta(minutes=15, seconds=1))
+    time_machine.move_to(timezone.now() + timedelta(minutes=15, seconds=1))
 
-    with pytest.raises(ApiError):
+    with pytest.raises(InvalidAccessTokenError):
         authenticate_access_token(tokens.access_token)
 
 
