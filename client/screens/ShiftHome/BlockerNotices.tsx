@@ -18,6 +18,8 @@ import { useAvailability } from "./useAvailability";
 
 /** The first fix of a shift normally arrives within this time, so no notice is needed before it. */
 const NO_FIX_NOTICE_DELAY_MS = 5000;
+/** Blockers that the driver may be unable to clear on the phone. */
+const DISPATCH_BLOCKERS: OfferBlocker[] = ["suspended", "chargeRejected", "unitLow"];
 
 /** One notice, with its fix, for each reason that offers cannot arrive. */
 export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
@@ -144,7 +146,7 @@ export function BlockerNotices({ zone }: { zone: Zone }): ReactElement {
             <Notice key={blocker} {...notices[blocker]} />
           ),
         )}
-      {(blockers.includes("suspended") || blockers.includes("chargeRejected")) && (
+      {blockers.some((blocker) => DISPATCH_BLOCKERS.includes(blocker)) && (
         <CallDispatchButton variant="tinted" icon="phone" />
       )}
       <ErrorNotice message={fix.errorMessage} />
