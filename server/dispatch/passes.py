@@ -35,7 +35,7 @@ def run_dispatch_pass() -> None:
     with isolate_failure("writing missing status events"):
         write_missing_events()
 
-    for zone in Zone.objects.filter(id__in=zone_ids):
+    for zone in Zone.objects.filter(id__in=[zone_id for zone_id in zone_ids if zone_id]):
         with isolate_failure(f"dispatching zone {zone.id}"):
             dispatch_zone(zone)
 
