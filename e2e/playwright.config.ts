@@ -11,7 +11,14 @@ export default defineConfig({
   reporter: "list",
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "screenshots/*.capture.ts", use: { deviceScaleFactor: 2 } },
+    {
+      name: "app-screenshots",
+      testMatch: "*.capture.ts",
+      testIgnore: "admin.capture.ts",
+      use: { deviceScaleFactor: 2 },
+    },
+    // A project gets servers of its own. These captures change the seeded driver's history.
+    { name: "admin-screenshots", testMatch: "admin.capture.ts", use: { deviceScaleFactor: 2 } },
   ],
   use: {
     actionTimeout: 30_000,
